@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { cardShadow } from '@/theme/tokens';
+import { Touchable } from './Touchable';
+
+interface CardProps extends PropsWithChildren {
+  /** Makes the whole card one button. */
+  onPress?: () => void;
+  /** What a screen reader says for a pressable card, in place of its text. */
+  label?: string;
+  /** No padding, for a map or picture that reaches the corners. */
+  flush?: boolean;
+  /** Lays out the content, as in `gap-3`. */
+  className?: string;
+  testID?: string;
+}
+
+const SHADOW = { boxShadow: cardShadow };
+
+export function Card({ onPress, label, flush, className = '', ...rest }: CardProps): ReactElement {
+  const box = `rounded-card border border-line bg-surface ${flush ? 'overflow-hidden' : 'p-4'} ${className}`;
+  if (!onPress) return <View className={box} style={SHADOW} {...rest} />;
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      className={box}
+      style={SHADOW}
+      {...rest}
+    />
+  );
+}

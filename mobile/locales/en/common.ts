@@ -1,0 +1,26 @@
+export default {
+  appName: 'Gaugelark',
+  pageTitle: '{{title}} · Gaugelark',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Retry',
+  loading: 'Loading',
+  choose: 'Choose',
+  labelled: '{{label}}: {{value}}',
+  startTest: 'Start Test',
+  noConnection: 'No connection',
+  notAvailable: 'Not available on this device',
+  loadFailed: 'This could not be loaded',
+  refreshFailed: 'This could not be refreshed, so it may be out of date.',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved records are not affected. {{reason}}',
+  },
+  notFound: {
+    title: 'Page not found',
+    heading: 'There is nothing at this address',
+    message: 'The link may be old or mistyped.',
+    home: 'Go to Home',
+  },
+} as const;
