@@ -1,0 +1,21 @@
+const SHOWN_MS = 4000;
+
+// Screen readers announce changes only in a live region that was already on the page.
+const region = document.body.appendChild(document.createElement('div'));
+region.setAttribute('role', 'status');
+Object.assign(region.style, {
+  position: 'fixed',
+  inset: 'auto 20px 104px',
+  display: 'flex',
+  justifyContent: 'center',
+  pointerEvents: 'none',
+  zIndex: '10000',
+});
+
+export function showToast(message: string): void {
+  const bubble = document.createElement('div');
+  bubble.textContent = message;
+  Object.assign(bubble.style, { padding: '12px 16px', background: 'CanvasText', color: 'Canvas' });
+  region.replaceChildren(bubble);
+  setTimeout(() => bubble.remove(), SHOWN_MS);
+}
