@@ -1,0 +1,14 @@
+import { join } from 'node:path';
+import { attemptTool } from '../tools';
+import { ROOT, TaskError } from '../processes.js';
+
+/** Bundles the app for these platforms into `folder`, without touching the network. */
+export function exportApp(platforms: string[], folder: string, extraArgs: string[] = []): void {
+  const args = ['export', ...platforms.flatMap((name) => ['--platform', name]), ...extraArgs];
+  const succeeded = attemptTool('expo', [...args, '--output-dir', folder], {
+    cwd: join(ROOT, 'mobile'),
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  if (!succeeded)
+    throw new TaskError(`The app could not be bundled for ${platforms.join(' and ')}`);
+}

@@ -1,0 +1,39 @@
+import type { SecureContextOptions } from 'node:tls';
+import type { SpeedServer } from '@gaugelark/core/speedtest/protocol';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { createListener, TIMEOUTS, type Timeouts } from './http/listener';
+import { refuseForeignRequests } from './http/localGuard';
+import { replyNotFound, replyWithError } from './http/errors';
+import { site } from './web/site';
+
+export interface AppSettings {
+  speedtest: { id: string; name: string; otherServers: SpeedServer[] };
+  /** The built web app, or null to serve the speed endpoints alone. */
+  webRoot: string | null;
+  /** Answer only this computer's own pages and programs. */
+  local: boolean;
+  /** The addresses and ranges whose X-Forwarded-* headers are believed. */
+  trustedProxies: string[];
+  timeouts?: Timeouts;
+}
+
+/** The whole backend, not yet listening. It keeps no log of requests. */
+export function createApp(
+  settings: AppSettings,
+  credentials: SecureContextOptions | null,
+): FastifyInstance {
+  const { webRoot, trustedProxies, timeouts = TIMEOUTS } = settings;
+  const listener = createListener(credentials, timeouts);
+  const app = Fastify({
+    serverFactory: (handler) => listener.server.on('request', handler),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: replyWithError,
+  });
+  app.addHook('preClose', async () => listener.dropConnections());
+  app.setErrorHandler(replyWithError);
+  if (settings.local) app.addHook('onRequest', refuseForeignRequests);
+
+  if (webRoot === null) app.setNotFoundHandler(replyNotFound);
+  else app.register(site, { webRoot, speedServers: settings.speedtest.otherServers });
+  return app;
+}

@@ -1,0 +1,22 @@
+#!/usr/bin/env node
+import { fileURLToPath } from 'node:url';
+import { Command } from 'commander';
+import { description, version } from '../package.json';
+import { CommandError } from './commandError';
+import { serveCommand } from './serve/serveCommand';
+
+// This file and its bundle both sit one folder below the package's root.
+const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));
+
+// Commands declare only their flags up front, and import the rest when they run.
+const program = new Command('gaugelark')
+  .description(description)
+  .version(version)
+  .addCommand(serveCommand(webRoot));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof CommandError)) throw error;
+  program.error(`error: ${error.message}`);
+}

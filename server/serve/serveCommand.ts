@@ -1,0 +1,37 @@
+import { Command, Option } from 'commander';
+import type { ServeFlags } from './settings';
+
+const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
+
+export function serveCommand(webRoot: string): Command {
+  return new Command('serve')
+    .description('serve the speed test and the web app')
+    .option('--host <address>', 'address to listen on; TLS only, unless loopback', '127.0.0.1')
+    .addOption(new Option('--port <number>', '0 picks a free port').env('PORT').default('8080'))
+    .option('--data <folder>', 'where the server keeps its files', 'data')
+    .addOption(
+      new Option('--local', 'answer this computer only, for trying it out').conflicts('trustProxy'),
+    )
+    .option('--cert <file>', 'your certificate chain, in PEM')
+    .option('--key <file>', "the certificate's private key, in PEM")
+    .addOption(
+      new Option('--tls-name <host>', 'another name for the private certificate (repeatable)')
+        .argParser(collect)
+        .conflicts(['cert', 'key']),
+    )
+    .option('--name <text>', 'the name that testers see', 'Gaugelark server')
+    .option('--id <text>', 'the id saved with results from this server', 'main')
+    .option('--speed-server <[name=]address>', 'list another speed server (repeatable)', collect)
+    .option('--speed-servers <file>', 'list more speed servers from a file, one a line')
+    .option('--speed-only', 'serve nothing but the speed test endpoints')
+    .addOption(
+      new Option(
+        '--trust-proxy [addresses]',
+        'believe X-Forwarded-* from these addresses or ranges, separated by commas',
+      ).preset('127.0.0.1,::1'),
+    )
+    .action(async (flags: ServeFlags) => {
+      const { serve } = await import('./serve');
+      await serve(flags, webRoot);
+    });
+}

@@ -1,0 +1,51 @@
+import type { Server as HttpsServer } from 'node:https';
+import { isIPv6, type AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { createApp } from '../app';
+import { CommandError, reasonOf } from '../commandError';
+import { prepareDataFolder } from '../dataFolder';
+import { reachableAddresses } from '../machineAddresses';
+import { keepCredentialsFresh, loadCredentials } from '../tls/credentials';
+import type { ServerSettings } from './settings';
+
+export interface RunningServer {
+  url: string;
+  /** The machine's other addresses, when it listens on all of them. */
+  otherUrls: string[];
+  close(): Promise<void>;
+}
+
+const LISTEN_ADVICE: Record<string, string> = {
+  EADDRINUSE: 'the port is already in use. Choose another with --port',
+  EACCES: 'permission denied. Ports below 1024 need extra rights; choose another with --port',
+  EADDRNOTAVAIL: 'this machine does not have that address. Check --host',
+  ENOTFOUND: 'that name is unknown. Check --host',
+};
+
+const authorityOf = (host: string, port: number): string =>
+  `${isIPv6(host) ? `[${host}]` : host}:${port}`;
+
+async function listen(app: FastifyInstance, host: string, port: number): Promise<number> {
+  await app.ready();
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    await app.close();
+    const reason = LISTEN_ADVICE[(error as NodeJS.ErrnoException).code ?? ''] ?? reasonOf(error);
+    throw new CommandError(`Cannot listen on ${authorityOf(host, port)}: ${reason}`);
+  }
+  return (app.server.address() as AddressInfo).port;
+}
+
+export async function startServer(settings: ServerSettings): Promise<RunningServer> {
+  const { host, certificate } = settings;
+  await prepareDataFolder(settings.dataDir);
+  const app = createApp(settings, certificate && (await loadCredentials(certificate)));
+  if (certificate) keepCredentialsFresh(app.server as HttpsServer, certificate);
+
+  const port = await listen(app, host, settings.port);
+  const urlOf = (name: string): string =>
+    `${certificate ? 'https' : 'http'}://${authorityOf(name, port)}`;
+  const [first = host, ...others] = reachableAddresses(host);
+  return { url: urlOf(first), otherUrls: others.map(urlOf), close: () => app.close() };
+}
