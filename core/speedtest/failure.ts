@@ -27,3 +27,7 @@ export class SpeedTestError extends Error {
     this.code = code;
   }
 }
+
+export function failedWith(error: unknown, ...codes: FailureCode[]): error is SpeedTestError {
+  return error instanceof SpeedTestError && codes.includes(error.code);
+}

@@ -31,4 +31,6 @@ export interface EnginePlatform {
   toUploadBody?(bytes: Uint8Array<ArrayBuffer>): UploadBody;
   /** A finished request's round trip by the network stack's own clock, where it tells. */
   roundTripMsOf?(url: string): number | null;
+  /** How long the JavaScript thread has been busy in all, where the runtime tells. */
+  threadBusyMs?(): number;
 }

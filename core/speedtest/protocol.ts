@@ -53,16 +53,19 @@ export const uploadQuerySchema = echoQuerySchema.extend({
     .optional(),
 });
 
-export const uploadReplySchema = z.object({ bytes: z.int().nonnegative() });
+export const uploadReplySchema = z.object({
+  bytes: z.int().nonnegative(),
+  /** From the request's headers to its last byte. */
+  durationMs: z.number().nonnegative(),
+});
 
 /** `bytes` came in on a stream, the last of them `atMs` after the transfer's first byte. */
-export const arrivalSchema = z.tuple([
-  z.int().min(0).max(7),
-  z.number().nonnegative(),
-  z.int().positive(),
-]);
 export type Arrival = [stream: number, atMs: number, bytes: number];
 
-/** One line of the timeline: the arrivals since the last line, and the server's clock now. */
-export const timelineReportSchema = z.tuple([z.number().nonnegative(), z.array(arrivalSchema)]);
-export type TimelineReport = [nowMs: number, arrivals: Arrival[]];
+/** One line of the timeline. `nowMs` is on the arrivals' clock, and null before the first byte. */
+export const timelineReportSchema = z.tuple([
+  z.number().nonnegative().nullable(),
+  z.int().nonnegative(),
+  z.array(z.tuple([z.int().min(0).max(7), z.number().nonnegative(), z.int().positive()])),
+]);
+export type TimelineReport = [nowMs: number | null, peakStreams: number, arrivals: Arrival[]];

@@ -1,0 +1,55 @@
+import type { Channel, RequestTiming } from './channel';
+import { failedWith } from './failure';
+import type { Scope } from './scope';
+
+/** Dropped streams are reopened this often in all. More drops mean that the connection is gone. */
+const MAX_REOPENS = 2;
+
+/** Under a data limit each stream's share is split this often, so little of it goes unused. */
+const REQUESTS_PER_SHARE = 3;
+
+export interface StreamPlan {
+  streams: number;
+  requestBytes: number;
+  /** Whether the user chose the size, so that even the first requests must have it. */
+  exactSize: boolean;
+  budgetBytes: number;
+}
+
+/** Keeps a transfer's streams busy, one request after another, within a budget of bytes. */
+export class StreamPool {
+  readonly timings: RequestTiming[] = [];
+  /** When, on the trace, the first stream ran out of budget. The link is not full after that. */
+  exhaustedAtMs: number | null = null;
+  private remainingBytes: number;
+  private reopensLeft: number;
+
+  constructor(
+    private readonly channel: Channel,
+    private readonly plan: StreamPlan,
+  ) {
+    this.remainingBytes = Math.floor(plan.budgetBytes);
+    this.reopensLeft = Math.min(MAX_REOPENS, plan.streams - 1);
+  }
+
+  start(scope: Scope): void {
+    for (let stream = 0; stream < this.plan.streams; stream++) scope.spawn(this.run(scope, stream));
+  }
+
+  private async run(scope: Scope, stream: number): Promise<void> {
+    const { streams, requestBytes, exactSize, budgetBytes } = this.plan;
+    const size = Math.min(requestBytes, budgetBytes / streams / REQUESTS_PER_SHARE);
+    // Unequal first files keep the streams from all pausing between requests at the same moment.
+    let wanted = exactSize ? size : (size * (stream + 1)) / streams;
+    for (; this.remainingBytes > 0; wanted = size) {
+      const bytes = Math.min(Math.ceil(wanted), this.remainingBytes);
+      this.remainingBytes -= bytes;
+      try {
+        this.timings.push(await scope.run((own) => this.channel.send(own, stream, bytes)));
+      } catch (error) {
+        if (scope.ended || !failedWith(error, 'dropped') || this.reopensLeft-- <= 0) throw error;
+      }
+    }
+    this.exhaustedAtMs ??= this.channel.trace.lastArrivalMs(stream);
+  }
+}

@@ -1,0 +1,118 @@
+import type { Channel, RequestTiming } from './channel';
+import { SpeedTestError } from './failure';
+import { LoadedProbes } from './loadedProbes';
+import { stallLimitMs, WARM_UP_MS } from './plan';
+import type { Direction } from './progress';
+import type { Endpoint } from './request';
+import { Schedule } from './schedule';
+import type { Scope } from './scope';
+import { StreamPool, type StreamPlan } from './streams';
+import { ThreadWatch } from './threadWatch';
+import type { Span } from './throughput';
+import type { Trace } from './trace';
+
+/** How often a transfer is looked at, and so about how long it overruns its end. */
+const TICK_MS = 20;
+
+/** A transfer cut short by the data limit needs this much after the warm-up to give a figure. */
+const MIN_WINDOW_MS = 500;
+
+export interface TransferPlan extends StreamPlan {
+  direction: Direction;
+  roundTripMs: number;
+  durationS: number | null;
+}
+
+/** A finished transfer's raw samples. */
+export interface TransferSamples {
+  trace: Trace;
+  span: Span;
+  peakStreams: number;
+  loadedRoundTripsMs: number[];
+  deviceFellBehind: boolean;
+  cutShort: boolean;
+}
+
+/** A transfer under way. `span` is null during a lead-in of unknown length. */
+export interface TransferState {
+  trace: Trace;
+  nowMs: number;
+  settledMs: number;
+  span: Span | null;
+}
+
+/** Whether most files waited far longer than a round trip and then came at once: a proxy's doing. */
+function wereHeldBack(timings: RequestTiming[], roundTripMs: number): boolean {
+  const held = timings.filter(
+    ({ waitMs, bodyMs }) => waitMs > 300 + 2 * roundTripMs && waitMs > 2 * bodyMs,
+  );
+  return held.length > timings.length / 2;
+}
+
+/** Loads the link in one direction until the schedule, the data limit or a fault ends it. */
+export function runTransfer(
+  endpoint: Endpoint,
+  parent: Scope,
+  channel: Channel,
+  plan: TransferPlan,
+  onTick: (state: TransferState) => void,
+): Promise<TransferSamples> {
+  const { platform } = endpoint;
+  const { trace } = channel;
+  const schedule = new Schedule(trace, plan.roundTripMs, plan.durationS);
+  const pool = new StreamPool(channel, plan);
+  const probes = new LoadedProbes(endpoint);
+  const thread = new ThreadWatch(platform);
+  const patienceMs = 1000 + 4 * plan.roundTripMs;
+  let lastChange = { atMs: platform.clock.nowMs(), bytes: 0 };
+
+  const heldBack = (): boolean =>
+    wereHeldBack(pool.timings, Math.max(plan.roundTripMs, ...probes.samplesMs));
+
+  function checkFlow(): void {
+    const [atMs, bytes] = [platform.clock.nowMs(), trace.totalBytes];
+    if (bytes > lastChange.bytes) lastChange = { atMs, bytes };
+    if (atMs - lastChange.atMs < stallLimitMs(plan.roundTripMs)) return;
+    // The server has just answered on the timeline, so an upload it never saw is stuck on the way.
+    const neverArrived = plan.direction === 'upload' && channel.peakStreams === 0;
+    throw new SpeedTestError(neverArrived || heldBack() ? 'buffered' : 'stalled');
+  }
+
+  function spanCutAt(endMs: number): Span {
+    const startMs = schedule.span?.startMs ?? Infinity;
+    if (endMs < startMs + WARM_UP_MS + MIN_WINDOW_MS) throw new SpeedTestError('dataLimit');
+    return { startMs, endMs };
+  }
+
+  function finish(span: Span, cutShort: boolean): TransferSamples {
+    // An upload needs the thread only between one request and the next.
+    const threadMattered = plan.direction === 'download' || pool.timings.length > 0;
+    if (!thread.fellBehind && heldBack()) throw new SpeedTestError('buffered');
+    return {
+      trace,
+      span,
+      cutShort,
+      peakStreams: channel.peakStreams,
+      loadedRoundTripsMs: probes.samplesMs,
+      deviceFellBehind: threadMattered && thread.fellBehind,
+    };
+  }
+
+  return parent.run(async (scope) => {
+    pool.start(scope);
+    for (;;) {
+      await scope.sleep(TICK_MS);
+      thread.tick(TICK_MS);
+      checkFlow();
+      const { nowMs } = channel;
+      if (nowMs === null) continue;
+      const settledMs = trace.settledMs(nowMs, patienceMs);
+      const complete = schedule.advance(Math.min(settledMs, pool.exhaustedAtMs ?? Infinity));
+      if (complete) return finish(complete, false);
+      if (pool.exhaustedAtMs !== null) return finish(spanCutAt(pool.exhaustedAtMs), true);
+      const { span } = schedule;
+      if (span && nowMs >= span.startMs + WARM_UP_MS) probes.poll(scope, trace.totalBytes);
+      onTick({ trace, nowMs, settledMs, span });
+    }
+  });
+}
