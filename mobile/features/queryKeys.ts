@@ -6,6 +6,3 @@ export const queryKeys = {
   result: (id: string): string[] => ['results', 'whole', id],
   locationPermission: ['locationPermission'],
 } as const;
-
-/** For queries and mutations that stay on the device: they run offline, and fail at once. */
-export const ON_DEVICE = { networkMode: 'always', retry: false } as const;

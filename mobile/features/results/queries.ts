@@ -8,7 +8,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { ON_DEVICE, queryKeys } from '@/features/queryKeys';
+import { queryKeys } from '@/features/queryKeys';
 import {
   deleteResult,
   listResults,
@@ -20,7 +20,6 @@ import {
 
 export function useResultList(): UseQueryResult<ResultList> {
   return useQuery({
-    ...ON_DEVICE,
     queryKey: queryKeys.resultList,
     queryFn: listResults,
     // Comparing thousands of rows with the last list costs more than drawing the visible ones.
@@ -29,14 +28,13 @@ export function useResultList(): UseQueryResult<ResultList> {
 }
 
 export function useLatestResult(): UseQueryResult<ResultSummary | null> {
-  return useQuery({ ...ON_DEVICE, queryKey: queryKeys.latestResult, queryFn: readLatestResult });
+  return useQuery({ queryKey: queryKeys.latestResult, queryFn: readLatestResult });
 }
 
 /** Null when the result was deleted, or was found damaged and set aside. */
 export function useResult(id: string): UseQueryResult<TestResult | null> {
   const client = useQueryClient();
   return useQuery({
-    ...ON_DEVICE,
     queryKey: queryKeys.result(id),
     queryFn: async () => {
       const result = await readResult(id);
@@ -67,7 +65,6 @@ async function editList(
 export function useSaveResult(): UseMutationResult<void, Error, TestResult> {
   const client = useQueryClient();
   return useMutation({
-    ...ON_DEVICE,
     mutationFn: saveResult,
     onSuccess: (_, result) => {
       const summary = RESULT_KIND.summarise(result);
@@ -84,7 +81,6 @@ export function useSaveResult(): UseMutationResult<void, Error, TestResult> {
 export function useDeleteResult(): UseMutationResult<void, Error, string> {
   const client = useQueryClient();
   return useMutation({
-    ...ON_DEVICE,
     mutationFn: deleteResult,
     onSuccess: async (_, id) => {
       await editList(client, (results) => results.filter((other) => other.id !== id));

@@ -33,17 +33,17 @@ function fullTime(instant: string): string {
   return moment(instant).format('D MMM YYYY, HH:mm');
 }
 
-function recentTime(instant: string, t: TFunction): string {
+function recentTime(instant: string, t: TFunction<'settings'>): string {
   const then = moment(instant);
   const now = moment();
   const time = then.format('HH:mm');
-  if (then.isSame(now, 'day')) return t('units.today', { time });
-  if (then.isSame(moment(now).subtract(1, 'day'), 'day')) return t('units.yesterday', { time });
+  if (then.isSame(now, 'day')) return t('time.today', { time });
+  if (then.isSame(moment(now).subtract(1, 'day'), 'day')) return t('time.yesterday', { time });
   return then.isSame(now, 'year') ? then.format('D MMM, HH:mm') : fullTime(instant);
 }
 
 export function useFormat(): Format {
-  const { t } = useTranslation();
+  const { t } = useTranslation('settings');
   const { speedUnit, distanceUnit } = usePreferences();
   return useMemo(
     () => ({

@@ -1,1 +1,83 @@
-export default {} as const;
+export default {
+  title: 'Settings',
+  subtitle: 'Kept on this device',
+  loadFailed: 'Settings could not be loaded',
+  damaged:
+    'Your saved settings could not be read, so the defaults apply. Check the server address and the data limit.',
+  keepDefaults: 'Keep the defaults',
+  saveFailed: 'The change was not saved',
+  saveFailedHint: 'Check that the device has free space. {{reason}}',
+  time: {
+    today: 'Today, {{time}}',
+    yesterday: 'Yesterday, {{time}}',
+  },
+  server: {
+    title: 'Server',
+    own: 'Your server',
+    default: 'Default server',
+    none: 'Not set',
+    address: 'Server address',
+    example: 'speed.example.org',
+    hint: 'Type or paste the address of a Gaugelark server.',
+    save: 'Check and save',
+    saved: 'Server saved',
+    reset: 'Use the default server',
+    forget: 'Forget this server',
+    problems: {
+      empty: 'Enter a server address.',
+      invalid: 'That is not a server address. It looks like speed.example.org or 192.0.2.1:8443.',
+      insecure: 'The address must start with https://. Plain http:// works only on this device.',
+      credentials: 'Leave the user name and password out of the address.',
+      offline: 'No connection. Go online so that the address can be checked.',
+      unreachable:
+        'Server unreachable. Check the address and port, and that this device trusts its certificate.',
+      busy: 'The server is busy. Try again in a minute.',
+      redirected:
+        'The request was redirected. Enter the final address, or sign in to this network.',
+      foreign: 'Something answered at this address, but not a Gaugelark server.',
+    },
+  },
+  dataLimit: {
+    title: 'Data use',
+    label: 'Data limit per test',
+    none: 'No limit',
+    hint: 'A test that reaches the limit ends early and says so. A whole test uses about 65 MB for each 100 Mbps of download and upload.',
+  },
+  units: {
+    title: 'Units',
+    speed: 'Speed',
+    distance: 'Distance',
+    speedHints: {
+      Mbps: 'Megabits a second, as carriers quote it',
+      'MB/s': 'Megabytes a second: 8 Mbps is 1 MB/s',
+    },
+    distances: { km: 'Kilometres', miles: 'Miles' },
+  },
+  location: {
+    title: 'Location',
+    permission: 'Location permission',
+    states: {
+      granted: 'Allowed',
+      undecided: 'Not asked yet',
+      denied: 'Not allowed',
+      blocked: 'Not allowed',
+    },
+    withLocation: 'Each result is saved with the place where you ran it.',
+    withoutLocation: 'Tests still run, and their results are saved without a place.',
+    allow: 'Allow location',
+    openSystem: 'Open system settings',
+    inBrowser: 'Change this in your browser’s settings for this site.',
+    failed: 'The permission could not be checked or changed. {{reason}}',
+  },
+  streetMaps: {
+    title: 'Maps',
+    label: 'Street maps',
+    off: 'Maps are drawn on this device, without streets. Nothing goes to Mapbox.',
+    on: 'Mapbox draws the streets, and sees your IP address and the areas you view.',
+    unavailable: 'This build has no street maps. Maps are drawn on this device, without streets.',
+    consentTitle: 'Show street maps?',
+    consent:
+      'Street maps come from Mapbox, a third party. Whenever a map opens, Mapbox sees your IP address, the area shown, your device’s model and system, and an identifier for this installation. It does not get your results.',
+    agree: 'Show street maps',
+  },
+} as const;
