@@ -1,29 +1,35 @@
 import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@/locales/i18n';
+import { resetNetwork } from './fakeNetwork';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// The router's test library installs this same module as its mock, so it is completed in place.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-simple-toast', () => ({
   __esModule: true,
   default: { show: jest.fn(), SHORT: 0, LONG: 1 },
 }));
-jest.mock('@rnmapbox/maps', () => require('./fakeMapbox'));
-jest.mock('expo-network', () => require('./fakeNetwork').expoNetwork);
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('@rnmapbox/maps', () => jest.requireActual('./fakeMapbox'));
+jest.mock('expo-network', () => jest.requireActual('./fakeNetwork').expoNetwork);
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
 
 // FlashList draws only the rows that fit, and nothing has a size without a screen.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -37,6 +43,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 beforeEach(async () => {
-  require('./fakeNetwork').resetNetwork();
-  await require('@react-native-async-storage/async-storage').clear();
+  resetNetwork();
+  await AsyncStorage.clear();
 });
