@@ -76,7 +76,7 @@ export function formatDistance(metres: number | null, unit: DistanceUnit): Quant
 
 /** "9.6 s", "2 min 05 s" or "1 h 05 min". */
 export function formatDuration(ms: number | null): string {
-  if (ms === null || !(ms >= 59_500)) {
+  if (ms === null || !Number.isFinite(ms) || ms < 59_500) {
     return quantity(ms, 's', (known) => tenthsWhenSmall(known / 1000)).text;
   }
   const seconds = Math.round(ms / 1000);

@@ -57,6 +57,7 @@ export type Head = z.infer<typeof headSchema>;
 export interface Layout<R, S> {
   version: number;
   headKey: string;
+  pagePrefix: string;
   pageKey(page: number): string;
   itemKey(id: string): string;
   envelopeSchema: z.ZodType<Envelope<R>>;
@@ -67,13 +68,15 @@ export interface Layout<R, S> {
 export function layoutOf<R extends Identified, S extends Identified>(
   kind: RecordKind<R, S>,
 ): Layout<R, S> {
+  const pagePrefix = `records/${kind.name}/page/`;
   const owner = ownerSchema.nullable();
   const position = z.int().min(0);
   const entry = z.object({ summary: kind.summarySchema, owner, unsynced: z.boolean(), position });
   return {
     version: kind.version,
     headKey: `records/${kind.name}/head`,
-    pageKey: (page) => `records/${kind.name}/page/${page}`,
+    pagePrefix,
+    pageKey: (page) => `${pagePrefix}${page}`,
     itemKey: (id) => `records/${kind.name}/item/${id}`,
     envelopeSchema: z.object({
       record: kind.schema,

@@ -46,20 +46,21 @@ export async function planRepair<R extends Identified, S extends Identified>(
 ): Promise<RepairPlan> {
   const keys = await store.keys();
   const under = (prefix: string): string[] => keys.filter((key) => key.startsWith(prefix));
+  const indexTexts = await store.read([layout.headKey, ...under(layout.pagePrefix)]);
+  if (indexTexts.some((text) => decode(text, layout.version, headSchema).state === 'newer')) {
+    throw new StorageError('newer');
+  }
+
   const itemPrefix = layout.itemKey('');
   const ids = under(itemPrefix).map((key) => key.slice(itemPrefix.length));
   const { pages, damaged } = await scanRecords(store, layout, ids);
 
   const writes = new Map([...damaged].map(([key, text]) => [setAsideKey(key), text]));
   const damagedCount = new Set([...under(setAsideKey(itemPrefix)), ...writes.keys()]).size;
-  const indexValues = new Map<string, unknown>(
-    Array.from(pages, (page = [], number) => [layout.pageKey(number), page]),
-  ).set(layout.headKey, { pageCount: pages.length, damagedCount });
-  for (const [key, data] of indexValues) writes.set(key, encode(layout.version, data));
-
-  const replaced = await store.read([...indexValues.keys()]);
-  if (replaced.some((text) => decode(text, layout.version, headSchema).state === 'newer')) {
-    throw new StorageError('newer');
+  // The count goes in before the pages drop the damaged ids, or a crash could leave them unreported.
+  writes.set(layout.headKey, encode(layout.version, { pageCount: pages.length, damagedCount }));
+  for (const [number, page = []] of pages.entries()) {
+    writes.set(layout.pageKey(number), encode(layout.version, page));
   }
   return { writes, removals: [...damaged.keys()] };
 }

@@ -41,7 +41,7 @@ export default {
     title: 'Data use',
     label: 'Data limit per test',
     none: 'No limit',
-    hint: 'A test that reaches the limit ends early and says so. A whole test uses about 65 MB for each 100 Mbps of download and upload.',
+    hint: 'A test that reaches the limit ends early and says so. Without one, a download at 100 Mbps uses 60 MB or more.',
   },
   units: {
     title: 'Units',
