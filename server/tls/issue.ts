@@ -71,7 +71,7 @@ export async function issueServerCertificate(
     new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
     new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
     new x509.SubjectAlternativeNameExtension(
-      names.map((value) => ({ type: isIP(value) ? x509.IP : x509.DNS, value })),
+      names.map((value): x509.JsonGeneralName => ({ type: isIP(value) ? 'ip' : 'dns', value })),
     ),
   ];
   return issue('CN=Gaugelark server', SERVER_DAYS, extensions, await signerOf(authority));
