@@ -24,6 +24,8 @@ export const speedServerSchema = z.object({
   id: labelSchema.min(1),
   name: labelSchema.min(1),
   url: z.string().max(2048),
+  /** Marks the entry of the server that sent the list. */
+  self: z.boolean().optional(),
 });
 export type SpeedServer = z.infer<typeof speedServerSchema>;
 

@@ -9,8 +9,9 @@ import { runScoped, type Scope } from './scope';
 
 /** Drops entries without TLS, and ones by which a remote list points at this device. */
 function usableServers(servers: SpeedServer[], homeUrl: string): SpeedServer[] {
-  return servers.flatMap((server) => {
-    const address = parseServerAddress(server.url);
+  return servers.flatMap(({ self, ...server }) => {
+    // Behind a proxy that rewrites Host, only the client knows the server's own address.
+    const address = parseServerAddress(self ? homeUrl : server.url);
     if (!address.ok || (isLoopbackUrl(address.url) && !isLoopbackUrl(homeUrl))) return [];
     return [{ ...server, url: address.url }];
   });

@@ -16,7 +16,7 @@ interface StreamTrace {
 
 function totalBy({ atMs, total }: StreamTrace, whenMs: number): number {
   let next = 0;
-  for (let end = atMs.length; next < end; ) {
+  for (let end = atMs.length; next < end;) {
     const middle = (next + end) >> 1;
     if (atMs[middle]! <= whenMs) next = middle + 1;
     else end = middle;
