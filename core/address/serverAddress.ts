@@ -78,7 +78,8 @@ export function parseServerAddress(input: string): ParsedAddress {
   const parts = splitAddress(input);
   if (typeof parts === 'string') return { ok: false, problem: parts };
   const loopback = isLoopbackHost(parts.host);
-  const scheme = parts.scheme ?? (loopback && parts.port !== DEFAULT_PORTS.https ? 'http' : 'https');
+  const scheme =
+    parts.scheme ?? (loopback && parts.port !== DEFAULT_PORTS.https ? 'http' : 'https');
   if (scheme !== 'http' && scheme !== 'https') return { ok: false, problem: 'invalid' };
   if (scheme === 'http' && !loopback) return { ok: false, problem: 'insecure' };
   const host = parts.host.includes(':') ? `[${parts.host}]` : parts.host;

@@ -25,7 +25,10 @@ describe('a collection', () => {
     const ids = await fill(notes, 2 * PAGE_SIZE + 1);
     await notes.save(note('n3', 'changed'), null);
     expect(await listedIds(notes)).toEqual(ids);
-    expect((await notes.list(null)).entries.at(-4)?.summary).toEqual({ id: 'n3', title: 'changed' });
+    expect((await notes.list(null)).entries.at(-4)?.summary).toEqual({
+      id: 'n3',
+      title: 'changed',
+    });
     expect((await notes.get('n3', null))?.record).toEqual(note('n3', 'changed'));
   });
 

@@ -43,17 +43,20 @@ describe('damage', () => {
     expect(await listedIds(notes)).toEqual(['n2', 'n0']);
   });
 
-  it.each([0, 1, 2, 3])('shows the rest when only %i writes of the repair succeed', async (left) => {
-    const { store, notes } = await setUp();
-    store.values.set(item('n2'), 'garbage');
-    store.writesLeft = left;
-    expect(await listedIds(notes)).toEqual(['n1', 'n0']);
-    store.writesLeft = Infinity;
-    await notes.save(note('next'), null);
-    expect(await listedIds(notes)).toEqual(['next', 'n1', 'n0']);
-    expect((await notes.list(null)).damagedCount).toBe(1);
-    expect(store.values.get(`damaged/${item('n2')}`)).toBe('garbage');
-  });
+  it.each([0, 1, 2, 3])(
+    'shows the rest when only %i writes of the repair succeed',
+    async (left) => {
+      const { store, notes } = await setUp();
+      store.values.set(item('n2'), 'garbage');
+      store.writesLeft = left;
+      expect(await listedIds(notes)).toEqual(['n1', 'n0']);
+      store.writesLeft = Infinity;
+      await notes.save(note('next'), null);
+      expect(await listedIds(notes)).toEqual(['next', 'n1', 'n0']);
+      expect((await notes.list(null)).damagedCount).toBe(1);
+      expect(store.values.get(`damaged/${item('n2')}`)).toBe('garbage');
+    },
+  );
 
   it('keeps every sound record, in order, whichever values are cut short', async () => {
     const seeded = await setUp(2 * PAGE_SIZE + 5);

@@ -4,5 +4,6 @@ export const queryKeys = {
   resultList: ['results', 'summaries', 'list'],
   latestResult: ['results', 'summaries', 'latest'],
   result: (id: string): string[] => ['results', 'whole', id],
+  network: ['network'],
   locationPermission: ['locationPermission'],
 } as const;
