@@ -8,7 +8,7 @@ export interface PreferencesState {
   preferences: Preferences;
   /** `damaged`: the stored preferences could not be read, and the defaults apply. */
   status: 'loading' | 'ready' | 'damaged' | 'failed';
-  error: unknown;
+  error: Error | null;
 }
 
 const useStore = create<PreferencesState>(() => ({
@@ -27,7 +27,7 @@ export async function loadPreferences(): Promise<Preferences> {
     useStore.setState({ preferences: value, status: damaged ? 'damaged' : 'ready', error: null });
     return value;
   } catch (error) {
-    useStore.setState({ status: 'failed', error });
+    useStore.setState({ status: 'failed', error: error as Error });
     throw error;
   }
 }
