@@ -1,13 +1,13 @@
 import type { SecureContextOptions } from 'node:tls';
-import type { SpeedServer } from '@gaugelark/core/speedtest/protocol';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { createListener, TIMEOUTS, type Timeouts } from './http/listener';
 import { refuseForeignRequests } from './http/localGuard';
 import { replyNotFound, replyWithError } from './http/errors';
+import { speedtestRoutes, type SpeedtestSettings } from './speedtest/routes';
 import { site } from './web/site';
 
 export interface AppSettings {
-  speedtest: { id: string; name: string; otherServers: SpeedServer[] };
+  speedtest: SpeedtestSettings;
   /** The built web app, or null to serve the speed endpoints alone. */
   webRoot: string | null;
   /** Answer only this computer's own pages and programs. */
@@ -33,6 +33,8 @@ export function createApp(
   app.setErrorHandler(replyWithError);
   if (settings.local) app.addHook('onRequest', refuseForeignRequests);
 
+  // A scope of their own keeps the site's hooks and headers off the probes.
+  app.register(speedtestRoutes, settings.speedtest);
   if (webRoot === null) app.setNotFoundHandler(replyNotFound);
   else app.register(site, { webRoot, speedServers: settings.speedtest.otherServers });
   return app;

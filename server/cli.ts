@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { description, version } from '../package.json';
 import { CommandError } from './commandError';
 import { serveCommand } from './serve/serveCommand';
+import { testCommand } from './speedtest/testCommand';
 
 // This file and its bundle both sit one folder below the package's root.
 const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));
@@ -12,7 +13,8 @@ const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));
 const program = new Command('gaugelark')
   .description(description)
   .version(version)
-  .addCommand(serveCommand(webRoot));
+  .addCommand(serveCommand(webRoot))
+  .addCommand(testCommand());
 
 try {
   await program.parseAsync();
