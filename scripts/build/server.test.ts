@@ -1,0 +1,21 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, it } from 'vitest';
+import { tempFolder } from '../../server/testing/folders';
+import { buildServer } from './server';
+
+it('bundles core, drops old chunks, and loads only commander before a command runs', async () => {
+  const folder = tempFolder({ 'old-chunk.js': '' });
+  await buildServer(folder);
+  const read = (name: string) => readFileSync(join(folder, name), 'utf8');
+  const eagerImports = (name: string): string[] =>
+    [...read(name).matchAll(/^(?:import|import .* from|\} from) "(.+)";$/gm)].flatMap(([, path]) =>
+      path.startsWith('./') ? eagerImports(path) : [path],
+    );
+
+  const files = readdirSync(folder);
+  expect(files).not.toContain('old-chunk.js');
+  expect(files.flatMap(eagerImports).join()).not.toContain('@gaugelark');
+  const packages = eagerImports('cli.js').filter((path) => !path.startsWith('node:'));
+  expect(new Set(packages)).toEqual(new Set(['commander']));
+});

@@ -1,0 +1,50 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, it } from 'vitest';
+import { tempFolder } from '../testing/folders';
+import { rawConnection } from '../testing/rawClient';
+import { startTestServer } from '../testing/testServer';
+import { TIMEOUTS } from './listener';
+
+const PING = 'GET /speedtest/ping HTTP/1.1\r\nHost: localhost\r\n';
+const quickHeaders = { ...TIMEOUTS, headersMs: 200 };
+
+it('leaves room for a 60 s transfer', () => {
+  expect(Math.min(TIMEOUTS.requestMs, TIMEOUTS.idleMs)).toBeGreaterThan(60_000);
+});
+
+it('ends a connection whose headers never finish', async () => {
+  const { url } = await startTestServer({ timeouts: quickHeaders });
+  const { closed } = await rawConnection(url, PING);
+  expect(await closed).toMatch(/^HTTP\/1.1 408/);
+});
+
+it('ends a connection that never starts its TLS handshake', async () => {
+  const certificate = { folder: tempFolder(), names: [] };
+  const { url } = await startTestServer({ timeouts: quickHeaders, certificate });
+  expect(await (await rawConnection(url)).closed).not.toContain('200');
+});
+
+it('ends a connection left idle after a request', async () => {
+  const { url } = await startTestServer({ timeouts: { ...TIMEOUTS, idleMs: 500 } });
+  const { closed } = await rawConnection(url, `${PING}\r\n`);
+  expect(await closed).toMatch(/^HTTP\/1.1 204/);
+});
+
+it('lets a body take longer than headers may', async () => {
+  const { url } = await startTestServer({ timeouts: quickHeaders });
+  const head = 'POST /speedtest/upload HTTP/1.1\r\nHost: localhost\r\nConnection: close';
+  const { socket, closed } = await rawConnection(url, `${head}\r\nContent-Length: 4\r\n\r\nab`);
+  await sleep(quickHeaders.headersMs * 4);
+  socket.write('cd');
+  expect(await closed).toContain('"bytes":4');
+});
+
+it('closes with a connection still in its handshake', async () => {
+  const server = await startTestServer({
+    certificate: { folder: tempFolder(), names: [] },
+    timeouts: { headersMs: 600_000, requestMs: 600_000, idleMs: 600_000 },
+  });
+  const { closed } = await rawConnection(server.url);
+  await server.close();
+  expect(await closed).toBe('');
+});
