@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { cardShadow } from '@/theme/tokens';
 import { Touchable } from './Touchable';
 
@@ -8,6 +8,8 @@ interface CardProps extends PropsWithChildren {
   onPress?: () => void;
   /** What a screen reader says for a pressable card, in place of its text. */
   label?: string;
+  /** Places a pressable card in its parent, as in a grid. */
+  frameStyle?: ViewStyle;
   /** No padding, for a map or picture that reaches the corners. */
   flush?: boolean;
   /** Lays out the content, as in `gap-3`. */
@@ -17,12 +19,20 @@ interface CardProps extends PropsWithChildren {
 
 const SHADOW = { boxShadow: cardShadow };
 
-export function Card({ onPress, label, flush, className = '', ...rest }: CardProps): ReactElement {
+export function Card({
+  onPress,
+  label,
+  frameStyle,
+  flush,
+  className = '',
+  ...rest
+}: CardProps): ReactElement {
   const box = `rounded-card border border-line bg-surface ${flush ? 'overflow-hidden' : 'p-4'} ${className}`;
   if (!onPress) return <View className={box} style={SHADOW} {...rest} />;
   return (
     <Touchable
       aria-label={label}
+      frameStyle={frameStyle}
       onPress={() => onPress()}
       className={box}
       style={SHADOW}

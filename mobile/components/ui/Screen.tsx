@@ -2,6 +2,7 @@ import Head from 'expo-router/head';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/theme/tokens';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -14,6 +15,7 @@ interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
 }
 
 const COLUMN = 'w-full max-w-content self-center px-edge';
+const ENTRANCE = FadeIn.duration(200);
 
 /** The frame of every screen. Its children stack in one column, a gap apart. */
 export function Screen({ footer, scroll = true, children, ...header }: ScreenProps): ReactElement {
@@ -37,18 +39,20 @@ export function Screen({ footer, scroll = true, children, ...header }: ScreenPro
       )}
       <ScreenHeader {...header} />
       <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1 }}>
-        {scroll ? (
-          // Focusable, so that a keyboard can scroll a screen that holds no control.
-          <ScrollView
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1 }}
-          >
-            <View className={`${COLUMN} grow gap-gap py-4`}>{children}</View>
-          </ScrollView>
-        ) : (
-          <View className={`${COLUMN} flex-1 gap-gap pt-4`}>{children}</View>
-        )}
+        <Animated.View entering={ENTRANCE} style={{ flex: 1 }}>
+          {scroll ? (
+            // Focusable, so that a keyboard can scroll a screen that holds no control.
+            <ScrollView
+              tabIndex={Platform.OS === 'web' ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ flexGrow: 1 }}
+            >
+              <View className={`${COLUMN} grow gap-gap py-4`}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View className={`${COLUMN} flex-1 gap-gap pt-4`}>{children}</View>
+          )}
+        </Animated.View>
         {footer ? <View className={`${COLUMN} gap-2 pb-4 pt-2`}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

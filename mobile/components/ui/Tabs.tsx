@@ -34,7 +34,7 @@ export function Tabs<Value extends string>({
             aria-selected={selected}
             onPress={() => onChange(choice.value)}
             frameStyle={{ flexGrow: 1 }}
-            className={`items-center justify-center rounded-tile px-2 ${selected ? 'bg-wine' : ''}`}
+            className={`items-center justify-center rounded-tile px-1 ${selected ? 'bg-wine' : ''}`}
           >
             <Text variant="strong" color={selected ? 'surface' : 'inkSoft'}>
               {choice.label}

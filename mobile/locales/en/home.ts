@@ -1,1 +1,22 @@
-export default {} as const;
+export default {
+  settings: 'Settings',
+  network: {
+    connected: 'Connected',
+    unknown: 'Your network',
+    unknownHint: 'Type not available',
+    offline: 'Offline',
+    offlineHint: 'Turn on Wi-Fi or mobile data',
+  },
+  lastResult: {
+    title: 'Last result',
+    loadFailed: 'The last result could not be read',
+  },
+  welcome: {
+    title: 'How fast is your network?',
+    message: 'One tap measures latency, download and upload. The result stays on this device.',
+  },
+  tools: {
+    title: 'Tools',
+    history: 'History',
+  },
+} as const;

@@ -1,0 +1,58 @@
+import type { NetworkType } from '@gaugelark/core/records/fields';
+import type { LucideIcon } from 'lucide-react-native';
+import Globe from 'lucide-react-native/icons/globe';
+import Signal from 'lucide-react-native/icons/signal';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
+import { useNetworkStatus, type NetworkStatus } from '@/features/network/useNetworkStatus';
+
+const ICONS: Partial<Record<NetworkType, LucideIcon>> = {
+  WIFI: Wifi,
+  NONE: WifiOff,
+  UNKNOWN: Globe,
+};
+
+function useWording({ networkType, carrier }: NetworkStatus): {
+  name: string;
+  detail: string | null;
+} {
+  const { t } = useTranslation(['home', 'common']);
+  if (networkType === 'NONE')
+    return { name: t('common:noConnection'), detail: t('network.offlineHint') };
+  if (networkType === 'UNKNOWN')
+    return { name: carrier ?? t('network.unknown'), detail: t('network.unknownHint') };
+  return { name: t(`common:networkType.${networkType}`), detail: carrier };
+}
+
+export function NetworkCard(): ReactElement {
+  const { t } = useTranslation('home');
+  const status = useNetworkStatus();
+  const { name, detail } = useWording(status);
+  const { connected, networkType } = status;
+  return (
+    <Card className="flex-row items-center gap-3" testID="home-network">
+      <IconTile icon={ICONS[networkType] ?? Signal} tone={connected ? 'brand' : 'neutral'} />
+      <View accessible aria-live="polite" className="flex-1 flex-row flex-wrap items-center gap-2">
+        <View className="grow basis-20">
+          <Text variant="heading">{name}</Text>
+          {detail !== null && (
+            <Text variant="caption" color="inkSoft">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <StatusPill
+          tone={connected ? 'good' : 'danger'}
+          label={t(connected ? 'network.connected' : 'network.offline')}
+        />
+      </View>
+    </Card>
+  );
+}

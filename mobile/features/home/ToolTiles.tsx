@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import type home from '@/locales/en/home';
+
+interface Tool {
+  name: Exclude<keyof typeof home.tools, 'title'>;
+  icon: LucideIcon;
+  href: string;
+}
+
+const TOOLS: Tool[] = [{ name: 'history', icon: Clock, href: '/history' }];
+
+/** Room for the icon and the longest word. With less, tiles take a row each. */
+const TILE_WIDTH = 160;
+
+export function ToolTiles(): ReactElement {
+  const { t } = useTranslation('home');
+  const { fontScale } = useWindowDimensions();
+  return (
+    <>
+      <SectionTitle>{t('tools.title')}</SectionTitle>
+      <View className="flex-row flex-wrap gap-gap">
+        {TOOLS.map(({ name, icon, href }) => (
+          <Card
+            key={name}
+            frameStyle={{ flexGrow: 1, flexShrink: 1, flexBasis: TILE_WIDTH * fontScale }}
+            className="flex-row items-center gap-2.5 pr-1"
+            onPress={() => router.navigate(href)}
+          >
+            <IconTile icon={icon} />
+            <Text variant="strong" className="flex-1">
+              {t(`tools.${name}`)}
+            </Text>
+          </Card>
+        ))}
+      </View>
+    </>
+  );
+}
