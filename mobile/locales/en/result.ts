@@ -17,12 +17,10 @@ export default {
   },
   chart: {
     warmUp: 'warm-up',
+    seconds: '{{seconds}} s',
     label: 'Speed over time. The first second is warm-up and is not counted.',
   },
-  sameDevice: {
-    title: 'The server is on this device',
-    message: 'These speeds are the device’s own, not your network’s.',
-  },
+  sameDevice: 'The server is on this device, so these speeds are not your network’s.',
   limited: {
     device: {
       title: 'Limited by this device',
@@ -63,6 +61,7 @@ export default {
     network: 'Network',
     cell: 'Cell',
     noCellOnWifi: 'None on Wi-Fi',
+    wifi: 'Wi-Fi',
     server: 'Server',
     dataAndTime: '{{data}} in {{time}}',
     streams: 'Streams',
@@ -70,20 +69,24 @@ export default {
   },
   place: {
     title: 'Location',
-    map: 'Where this test was run',
-    offer: 'This result has no location. Allow location and your next results get a map pin.',
+    none: 'Saved without a location',
+    offer: 'Allow location, and your next results get a map pin.',
     allow: 'Add location to results',
-    allowed: 'This result has no location. New results get one if a fix arrives during the test.',
-    blocked: 'This result has no location. Location is turned off for this app in your settings.',
+    granted: 'Location is allowed. New results get a pin if a fix arrives during the test.',
+    blocked: 'For a map pin, allow location in your phone’s or browser’s settings.',
   },
   share: {
     action: 'Share',
     title: 'Share this result',
+    confirm: 'Share Summary',
     addLocation: 'Include location',
     addCell: 'Include cell',
     copied: 'Summary copied',
     failed: 'The summary could not be shared. Try again, or select the text and copy it.',
     heading: 'Gaugelark speed test, {{time}}',
+    sameDevice: 'The server was on the same device, so this is not a network’s speed.',
+    device: 'Limited by the device; the network may be faster.',
+    dataLimit: 'Cut short by a data limit.',
   },
   remove: {
     action: 'Delete',

@@ -1,0 +1,91 @@
+import type { TestResult } from '@gaugelark/core/records/testResult';
+import { router, useLocalSearchParams } from 'expo-router';
+import GaugeIcon from 'lucide-react-native/icons/gauge';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SpeedCurves } from '@/components/charts/SpeedCurves';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/features/units/useFormat';
+import { DeleteAction } from './DeleteAction';
+import { DetailsCard } from './DetailsCard';
+import { PlaceCard } from './PlaceCard';
+import { QualityCard } from './QualityCard';
+import { useDeleteResult, useResult } from './queries';
+import { ResultFigures } from './ResultFigures';
+import { ResultNotices } from './ResultNotices';
+import { ShareAction } from './ShareAction';
+
+export function ResultScreen(): ReactElement {
+  const { t } = useTranslation('result');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const format = useFormat();
+  const query = useResult(id);
+  const removal = useDeleteResult();
+  const result = query.data;
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={result ? format.time(result.createdAt) : undefined}
+      actions={
+        result && (
+          <>
+            <ShareAction result={result} />
+            <DeleteAction id={id} removal={removal} />
+          </>
+        )
+      }
+      footer={
+        result && (
+          <Button
+            pill
+            icon={GaugeIcon}
+            label={t('testAgain')}
+            onPress={() => router.replace('/speed-test?start=1')}
+          />
+        )
+      }
+    >
+      <QueryView query={query} loading={<Skeleton height={180} />} failureTitle={t('loadFailed')}>
+        {(found) => (found ? <ResultBody result={found} /> : removal.isIdle && <Missing />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ResultBody({ result }: { result: TestResult }): ReactElement {
+  const { t } = useTranslation('result');
+  const { speedUnit } = useFormat();
+  const curves = { download: result.download.curve, upload: result.upload.curve };
+  return (
+    <>
+      <Card className="gap-2">
+        <ResultFigures result={result} testIDPrefix="result">
+          <SpeedCurves curves={curves} unit={speedUnit} />
+        </ResultFigures>
+        <Text variant="caption" color="inkSoft">
+          {t('lossNote')}
+        </Text>
+      </Card>
+      <ResultNotices result={result} />
+      <QualityCard result={result} />
+      <DetailsCard result={result} />
+      <PlaceCard result={result} />
+    </>
+  );
+}
+
+function Missing(): ReactElement {
+  const { t } = useTranslation('result');
+  return (
+    <EmptyView icon={SearchX} title={t('missing.title')} message={t('missing.message')}>
+      <Button label={t('missing.history')} onPress={() => router.dismissTo('/history')} />
+    </EmptyView>
+  );
+}
