@@ -9,6 +9,7 @@ import { ChangeFailure } from './ChangeFailure';
 import { DataLimitSection } from './DataLimitSection';
 import { LocationSection } from './LocationSection';
 import { ServerSection } from './ServerSection';
+import { StreetMapsSection } from './StreetMapsSection';
 import { UnitsSection } from './UnitsSection';
 import { usePreferenceChange } from './usePreferenceChange';
 
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactElement {
           <DataLimitSection />
           <UnitsSection />
           <LocationSection />
+          <StreetMapsSection />
         </>
       )}
     </Screen>

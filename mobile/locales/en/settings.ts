@@ -70,14 +70,9 @@ export default {
     failed: 'The permission could not be checked or changed. {{reason}}',
   },
   streetMaps: {
-    title: 'Maps',
-    label: 'Street maps',
+    title: 'Street maps',
     off: 'Maps are drawn on this device, without streets. Nothing goes to Mapbox.',
     on: 'Mapbox draws the streets, and sees your IP address and the areas you view.',
     unavailable: 'This build has no street maps. Maps are drawn on this device, without streets.',
-    consentTitle: 'Show street maps?',
-    consent:
-      'Street maps come from Mapbox, a third party. Whenever a map opens, Mapbox sees your IP address, the area shown, your device’s model and system, and an identifier for this installation. It does not get your results.',
-    agree: 'Show street maps',
   },
 } as const;
