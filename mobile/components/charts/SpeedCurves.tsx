@@ -77,7 +77,7 @@ export function SpeedCurves({ curves, unit }: SpeedCurvesProps): ReactElement {
 
 function AxisLabel({ children }: { children: string }): ReactElement {
   return (
-    <Text tabular variant="caption" color="inkSoft" maxFontSizeMultiplier={1.4}>
+    <Text variant="caption" color="inkSoft" maxFontSizeMultiplier={1.4}>
       {children}
     </Text>
   );

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 
 const LIMITS = ['device', 'dataLimit'] as const;
 
-export interface Caveat {
+interface Caveat {
   limit: (typeof LIMITS)[number];
   affects: Direction | 'both';
 }

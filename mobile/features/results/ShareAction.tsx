@@ -10,10 +10,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/features/units/useFormat';
 import { shareText } from '@/services/shareText';
 import { showToast } from '@/services/toast';
-import { coordinatesOf, shareSummary } from './shareSummary';
+import { coordinatesOf, useShareSummary } from './useShareSummary';
 
 export function ShareAction({ result }: { result: TestResult }): ReactElement {
   const { t } = useTranslation('result');
@@ -40,7 +39,7 @@ function SharePreview({
   const { t } = useTranslation('result');
   const [location, setLocation] = useState(false);
   const [cell, setCell] = useState(false);
-  const summary = shareSummary(result, { location, cell }, useFormat());
+  const summary = useShareSummary(result, { location, cell });
   const share = useMutation({
     mutationFn: shareText,
     onSuccess: (outcome) => {

@@ -55,11 +55,13 @@ export function LiveGauge({ live }: { live: LiveProgress }): ReactElement {
 
 function Reading({ live }: { live: LiveProgress }): ReactElement {
   const { speed } = useFormat();
-  const value = useStore(live, (progress) => speed(progress?.liveMbps ?? null).value);
+  const mbps = useStore(live, (progress) => progress?.liveMbps ?? null);
+  const { value } = speed(mbps);
   return (
     <Text
       tabular
       testID="gauge-reading"
+      color={mbps === null ? 'outline' : 'ink'}
       variant={value.length > WIDEST_READING ? 'figure' : 'gauge'}
     >
       {value}

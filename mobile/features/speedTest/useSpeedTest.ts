@@ -66,7 +66,7 @@ export function useSpeedTest(): SpeedTest {
   }
 
   function show(progress: Progress): void {
-    // Drawing shares a thread with the probes, and would be timed as latency.
+    // Drawing shares a thread with the probes and would be timed as latency, so it waits for them.
     if (progress.phase === 'download' || progress.phase === 'upload') live.setState(progress, true);
   }
 

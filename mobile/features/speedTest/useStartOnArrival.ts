@@ -5,11 +5,13 @@ import { useEffect, useEffectEvent } from 'react';
 export function useStartOnArrival(start: () => void): void {
   const asked = useLocalSearchParams<{ start?: string }>().start === '1';
   const navigation = useNavigation<{ setParams(params: { start: undefined }): void }>();
-  const obey = useEffectEvent(() => {
-    navigation.setParams({ start: undefined });
-    start();
-  });
+  const begin = useEffectEvent(start);
+  const forget = useEffectEvent(() => navigation.setParams({ start: undefined }));
   useEffect(() => {
-    if (asked) obey();
+    if (!asked) return;
+    begin();
+    // When a link opens the app, the navigator mounts after this effect and would undo the change.
+    const timer = setTimeout(() => forget());
+    return () => clearTimeout(timer);
   }, [asked]);
 }
