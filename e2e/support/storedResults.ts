@@ -1,0 +1,26 @@
+import type { TestResult } from '@gaugelark/core/records/testResult';
+import { Collection } from '@gaugelark/core/storage/collection';
+import { RESULT_KIND } from '@gaugelark/core/storage/resultKind';
+import { createMemoryStore } from '@gaugelark/core/storage/testing/memoryStore';
+import type { Page } from '@playwright/test';
+
+/** Writes raw values into the web app's store. The app sees them when it is next opened. */
+export async function storeValues(page: Page, values: [key: string, text: string][]) {
+  await page.goto('/');
+  await page.evaluate(async (entries) => {
+    const opening = indexedDB.open('gaugelark');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('values');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const transaction = opening.result.transaction('values', 'readwrite');
+    for (const [key, text] of entries) transaction.objectStore('values').put(text, key);
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  }, values);
+}
+
+/** Stores results, oldest first, exactly as the app would have saved them. */
+export async function storeResults(page: Page, results: TestResult[]) {
+  const store = createMemoryStore();
+  const collection = new Collection(store, RESULT_KIND);
+  for (const result of results) await collection.save(result, null);
+  await storeValues(page, [...store.values]);
+}
