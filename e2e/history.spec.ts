@@ -6,7 +6,9 @@ import { expect, test } from './support/fixtures';
 import { storeResults, storeValues } from './support/storedResults';
 
 const numbered = (count: number) =>
-  Array.from({ length: count }, (_, at) => sampleResult({ id: `r${at + 1}`, downloadMbps: at + 1 }));
+  Array.from({ length: count }, (_, at) =>
+    sampleResult({ id: `r${at + 1}`, downloadMbps: at + 1 }),
+  );
 
 test('opened by a link, an empty History offers a test and a way Home', async ({ page }) => {
   await page.goto('/history');

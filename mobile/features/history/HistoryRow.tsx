@@ -12,17 +12,16 @@ import { DIRECTION_COLORS } from '@/components/charts/directionColors';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useNetworkName } from '@/features/network/useNetworkName';
+import { describeNetwork } from '@/features/results/describeNetwork';
 import { useFormat } from '@/features/units/useFormat';
 import type { ColorName } from '@/theme/tokens';
 
 export function HistoryRow({ result }: { result: ResultSummary }): ReactElement {
   const { t } = useTranslation('history');
   const format = useFormat();
-  const networkName = useNetworkName();
   const time = format.time(result.createdAt);
   // Such a test never crossed the network, which gets no credit for its figures.
-  const network = result.sameDevice ? t('sameDevice') : networkName(result);
+  const network = result.sameDevice ? t('sameDevice') : describeNetwork(result);
   const download = format.speed(result.downloadMbps);
   const upload = format.speed(result.uploadMbps);
   const latency = format.milliseconds(result.latencyMs);
@@ -31,8 +30,7 @@ export function HistoryRow({ result }: { result: ResultSummary }): ReactElement 
       testID="history-row"
       className="gap-2"
       label={t('row', {
-        time,
-        network,
+        when: [time, network].filter(Boolean).join(', '),
         download: download.text,
         upload: upload.text,
         latency: latency.text,

@@ -9,11 +9,16 @@ import { HistoryScreen } from './HistoryScreen';
 
 const Elsewhere = () => null;
 const openHistory = () =>
-  renderScreens({ history: HistoryScreen, 'speed-test': Elsewhere, 'results/[id]': Elsewhere }, '/history');
+  renderScreens(
+    { history: HistoryScreen, 'speed-test': Elsewhere, 'results/[id]': Elsewhere },
+    '/history',
+  );
 
 async function saveTwo() {
   await saveResult(sampleResult({ id: 'older' }));
-  await saveResult(sampleResult({ id: 'newer', downloadMbps: 312, networkType: 'WIFI', carrier: null }));
+  await saveResult(
+    sampleResult({ id: 'newer', downloadMbps: 312, networkType: 'WIFI', carrier: null }),
+  );
 }
 
 it('with no results, offers a test', async () => {
@@ -29,7 +34,9 @@ it('lists results newest first and opens one', async () => {
   const [first, second] = await screen.findAllByTestId('history-row');
   expect(screen.getByText('2 tests')).toBeOnTheScreen();
   expect(first).toHaveAccessibleName(/Wi-Fi\. Download 312 Mbps/);
-  expect(second).toHaveAccessibleName(/LTE · Example Mobile\. Download 48\.3 Mbps, upload 9\.65 Mbps, latency 41 ms/);
+  expect(second).toHaveAccessibleName(
+    /LTE · Example Mobile\. Download 48\.3 Mbps, upload 9\.65 Mbps, latency 41 ms/,
+  );
   fireEvent.press(second!);
   expect(app.getPathname()).toBe('/results/older');
 });

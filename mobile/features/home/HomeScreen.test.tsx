@@ -10,7 +10,13 @@ import { HomeScreen } from './HomeScreen';
 
 const Elsewhere = () => null;
 const openHome = () =>
-  renderScreens({ index: HomeScreen, history: Elsewhere, settings: Elsewhere, 'speed-test': Elsewhere, 'results/[id]': Elsewhere });
+  renderScreens({
+    index: HomeScreen,
+    history: Elsewhere,
+    settings: Elsewhere,
+    'speed-test': Elsewhere,
+    'results/[id]': Elsewhere,
+  });
 const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => void installFakeProbe());
@@ -31,11 +37,11 @@ it('follows the network, and credits no carrier on Wi-Fi', async () => {
   openHome();
   await screen.findByText('LTE');
   // iOS does not name the carrier.
-  expect(screen.queryAllByText('Example Mobile')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  expect(screen.queryAllByText('Test Mobile')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
 
   await act(async () => setNetwork('WIFI'));
   await screen.findByText('Wi-Fi');
-  expect(screen.queryByText('Example Mobile')).toBeNull();
+  expect(screen.queryByText('Test Mobile')).toBeNull();
 });
 
 it('offline, says so and opens Speed Test without starting it', async () => {

@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useNetworkStatus, type NetworkStatus } from '@/features/network/useNetworkStatus';
+import { describeNetwork } from '@/features/results/describeNetwork';
 
 const ICONS: Partial<Record<NetworkType, LucideIcon>> = {
   WIFI: Wifi,
@@ -24,11 +25,12 @@ function useWording({ networkType, carrier }: NetworkStatus): {
   detail: string | null;
 } {
   const { t } = useTranslation(['home', 'common']);
-  if (networkType === 'NONE')
+  if (networkType === 'NONE') {
     return { name: t('common:noConnection'), detail: t('network.offlineHint') };
-  if (networkType === 'UNKNOWN')
-    return { name: carrier ?? t('network.unknown'), detail: t('network.unknownHint') };
-  return { name: t(`common:networkType.${networkType}`), detail: carrier };
+  }
+  const typeName = describeNetwork({ networkType, carrier: null });
+  if (typeName !== null) return { name: typeName, detail: carrier };
+  return { name: carrier ?? t('network.unknown'), detail: t('network.unknownHint') };
 }
 
 export function NetworkCard(): ReactElement {
@@ -38,7 +40,7 @@ export function NetworkCard(): ReactElement {
   const { connected, networkType } = status;
   return (
     <Card className="flex-row items-center gap-3" testID="home-network">
-      <IconTile icon={ICONS[networkType] ?? Signal} tone={connected ? 'brand' : 'neutral'} />
+      <IconTile icon={ICONS[networkType] ?? Signal} tone={connected ? 'brand' : 'danger'} />
       <View accessible aria-live="polite" className="flex-1 flex-row flex-wrap items-center gap-2">
         <View className="grow basis-20">
           <Text variant="heading">{name}</Text>
@@ -48,10 +50,7 @@ export function NetworkCard(): ReactElement {
             </Text>
           )}
         </View>
-        <StatusPill
-          tone={connected ? 'good' : 'danger'}
-          label={t(connected ? 'network.connected' : 'network.offline')}
-        />
+        {connected && <StatusPill tone="good" label={t('network.connected')} />}
       </View>
     </Card>
   );

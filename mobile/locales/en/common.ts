@@ -13,16 +13,6 @@ export default {
   notAvailable: 'Not available on this device',
   loadFailed: 'This could not be loaded',
   refreshFailed: 'This could not be refreshed, so it may be out of date.',
-  networkType: {
-    '2G': '2G',
-    '3G': '3G',
-    LTE: 'LTE',
-    '5G-NSA': '5G NSA',
-    '5G-SA': '5G SA',
-    WIFI: 'Wi-Fi',
-    NONE: 'No network',
-    UNKNOWN: 'Unknown network',
-  },
   crash: {
     title: 'Something went wrong',
     message: 'Your saved records are not affected. {{reason}}',

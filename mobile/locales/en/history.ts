@@ -7,7 +7,7 @@ export default {
     title: 'No tests yet',
     message: 'Run a speed test and its result is kept here.',
   },
-  row: '{{time}}, {{network}}. Download {{download}}, upload {{upload}}, latency {{latency}}',
+  row: '{{when}}. Download {{download}}, upload {{upload}}, latency {{latency}}',
   sameDevice: 'Server on this device',
   damaged_one: '{{count, number}} saved result was damaged and has been set aside.',
   damaged_other: '{{count, number}} saved results were damaged and have been set aside.',

@@ -2,9 +2,8 @@ export default {
   settings: 'Settings',
   network: {
     connected: 'Connected',
-    unknown: 'Your network',
-    unknownHint: 'Type not available',
-    offline: 'Offline',
+    unknown: 'Network',
+    unknownHint: 'Type unknown',
     offlineHint: 'Turn on Wi-Fi or mobile data',
   },
   lastResult: {
