@@ -1,3 +1,4 @@
+/* eslint-disable import/no-duplicates -- the linter resolves both twins to the web one */
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 import { shareText } from './shareText';
