@@ -1,5 +1,5 @@
 // Checks the Kotlin and Swift as far as that can go without a mobile SDK: syntax, style and
-// linking, but not types. Run it with `npx tsx scripts/check-native.ts`.
+// linking, but not types. Run it with `npm run check:native`.
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { execFileSync } from 'node:child_process';
