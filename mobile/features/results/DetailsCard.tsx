@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { useFormat } from '@/features/units/useFormat';
-import { useKnownNetwork } from './useKnownNetwork';
+import { describeNetwork } from './describeNetwork';
 
 export function DetailsCard({ result }: { result: TestResult }): ReactElement {
   const { t } = useTranslation('result');
   const format = useFormat();
-  const network = useKnownNetwork(result);
   return (
     <Card className="py-3">
-      <DetailRow label={t('details.network')} value={network} />
+      <DetailRow label={t('details.network')} value={describeNetwork(result)} />
       <DetailRow
         label={t('details.cell')}
         value={result.cellId}

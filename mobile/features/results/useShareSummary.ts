@@ -1,8 +1,8 @@
 import type { TestResult } from '@gaugelark/core/records/testResult';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/features/units/useFormat';
+import { describeNetwork } from './describeNetwork';
 import { caveatsOf } from './ResultNotices';
-import { useKnownNetwork } from './useKnownNetwork';
 
 interface ShareChoices {
   location: boolean;
@@ -21,14 +21,13 @@ export function coordinatesOf({ lat, lon }: TestResult): string | null {
 export function useShareSummary(result: TestResult, choices: ShareChoices): string {
   const { t } = useTranslation(['result', 'common']);
   const format = useFormat();
-  const network = useKnownNetwork(result);
   const rows: [label: string, value: string | null][] = [
     [t('download'), format.speed(result.downloadMbps).text],
     [t('upload'), format.speed(result.uploadMbps).text],
     [t('latency'), format.milliseconds(result.latencyMs).text],
     [t('jitter'), format.milliseconds(result.jitterMs).text],
     [t('loss'), format.percent(result.lossPct).text],
-    [t('details.network'), network],
+    [t('details.network'), describeNetwork(result)],
     [t('details.cell'), choices.cell ? result.cellId : null],
     [t('place.title'), choices.location ? coordinatesOf(result) : null],
   ];

@@ -8,9 +8,9 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useNetworkStatus } from '@/features/network/useNetworkStatus';
+import { describeNetwork } from '@/features/results/describeNetwork';
 import { ResultFigures } from '@/features/results/ResultFigures';
 import { ResultNotices, SameDeviceNotice } from '@/features/results/ResultNotices';
-import { useKnownNetwork } from '@/features/results/useKnownNetwork';
 import { serverUrlOf } from '@/repositories/preferences';
 import { usePreferencesState } from '@/stores/preferences';
 import { LiveCards } from './LiveCards';
@@ -29,7 +29,6 @@ export function SpeedTestScreen(): ReactElement {
   useStartOnArrival(test.start);
 
   const network = useNetworkStatus();
-  const networkName = useKnownNetwork(network);
   const { preferences, status } = usePreferencesState();
   const homeUrl = status === 'loading' ? undefined : serverUrlOf(preferences);
   const needsServer = homeUrl === null && status !== 'failed';
@@ -38,7 +37,7 @@ export function SpeedTestScreen(): ReactElement {
   // Until the engine has chosen a server, the one that it will ask for the list stands for it.
   const serverName = useStore(test.live, (progress) => progress?.server?.name);
   const serverUrl = useStore(test.live, (progress) => progress?.server?.url) ?? homeUrl;
-  const subtitle = [serverName ?? homeUrl?.split('//')[1], networkName];
+  const subtitle = [serverName ?? homeUrl?.split('//')[1], describeNetwork(network)];
 
   return (
     <Screen

@@ -61,6 +61,7 @@ export default {
     network: 'Network',
     cell: 'Cell',
     noCellOnWifi: 'None on Wi-Fi',
+    wifi: 'Wi-Fi',
     server: 'Server',
     dataAndTime: '{{data}} in {{time}}',
     streams: 'Streams',
