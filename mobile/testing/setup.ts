@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@/locales/i18n';
 import { resetNetwork } from './fakeNetwork';
+import { secrets } from './fakeSecureStore';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // The router's test library installs this same module as its mock, so it is completed in place.
@@ -27,6 +28,7 @@ jest.mock('react-native-simple-toast', () => ({
 }));
 jest.mock('@rnmapbox/maps', () => jest.requireActual('./fakeMapbox'));
 jest.mock('expo-network', () => jest.requireActual('./fakeNetwork').expoNetwork);
+jest.mock('expo-secure-store', () => jest.requireActual('./fakeSecureStore').expoSecureStore);
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
@@ -44,5 +46,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 beforeEach(async () => {
   resetNetwork();
+  secrets.clear();
   await AsyncStorage.clear();
+  // Loaded this late so that a suite's own mocks apply to it.
+  await jest.requireActual('@/stores/identity').loadIdentity();
 });
