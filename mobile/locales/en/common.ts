@@ -13,6 +13,12 @@ export default {
   notAvailable: 'Not available on this device',
   loadFailed: 'This could not be loaded',
   refreshFailed: 'This could not be refreshed, so it may be out of date.',
+  discard: {
+    title: 'Discard what you typed?',
+    message: 'It has not been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your saved records are not affected. {{reason}}',
