@@ -1,15 +1,9 @@
-import { idSchema } from '@gaugelark/core/records/fields';
+import { accountSchema } from '@gaugelark/core/api/signIn';
 import { openDocument, type StoredDocument } from '@gaugelark/core/storage/document';
 import { z } from 'zod';
 import { keyValueStore } from '@/services/keyValueStore';
 
-const identitySchema = z.object({
-  member: z.object({
-    userId: idSchema,
-    orgId: idSchema,
-    role: z.enum(['engineer', 'manager']),
-    email: z.string(),
-  }),
+const identitySchema = accountSchema.extend({
   /** The server that signed the member in. It stays when the server in Settings changes. */
   serverUrl: z.string(),
   /** The server refused the token. Work goes on under this identity and waits for a sign-in. */

@@ -15,6 +15,7 @@ export async function signInAs(
       email: 'engineer@org.example',
       ...member,
     },
+    orgName: 'Example Mobile',
     serverUrl,
     expired: false,
   };

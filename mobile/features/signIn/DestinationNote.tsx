@@ -13,7 +13,7 @@ export function DestinationNote(): ReactElement | null {
       {identity
         ? t(identity.expired ? 'destination.waiting' : 'destination.organisation', {
             email: identity.member.email,
-            server: identity.serverUrl,
+            organisation: identity.orgName,
           })
         : t('destination.device')}
     </Text>
