@@ -1,12 +1,12 @@
 import { QueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ScreenStack } from '@/components/ui/ScreenStack';
 import '@/locales/i18n';
 import { fontFiles } from '@/theme/fontFiles';
-import { colors } from '@/theme/tokens';
+import { IdentityEffects } from './IdentityEffects';
 import { Providers } from './Providers';
 import { QUERY_DEFAULTS } from './queryDefaults';
 
@@ -15,7 +15,6 @@ void SplashScreen.preventAutoHideAsync();
 const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
 
 export function RootLayout(): ReactElement | null {
-  const reducedMotion = useReducedMotion();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   // The system's typeface is better than no app.
   const ready = fontsLoaded || fontError !== null;
@@ -28,13 +27,8 @@ export function RootLayout(): ReactElement | null {
   return (
     <Providers queryClient={queryClient}>
       <StatusBar style="dark" />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          animation: reducedMotion ? 'none' : 'default',
-          contentStyle: { backgroundColor: colors.ground },
-        }}
-      />
+      <ScreenStack />
+      <IdentityEffects />
     </Providers>
   );
 }
