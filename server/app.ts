@@ -1,5 +1,6 @@
 import type { SecureContextOptions } from 'node:tls';
 import Fastify, { type FastifyInstance } from 'fastify';
+import type { ApiOptions } from './api/api';
 import { createListener, TIMEOUTS, type Timeouts } from './http/listener';
 import { refuseForeignRequests } from './http/localGuard';
 import { replyNotFound, replyWithError } from './http/errors';
@@ -21,6 +22,7 @@ export interface AppSettings {
 export function createApp(
   settings: AppSettings,
   credentials: SecureContextOptions | null,
+  api: ApiOptions | null = null,
 ): FastifyInstance {
   const { webRoot, trustedProxies, timeouts = TIMEOUTS } = settings;
   const listener = createListener(credentials, timeouts);
@@ -36,6 +38,6 @@ export function createApp(
   // A scope of their own keeps the site's hooks and headers off the probes.
   app.register(speedtestRoutes, settings.speedtest);
   if (webRoot === null) app.setNotFoundHandler(replyNotFound);
-  else app.register(site, { webRoot, speedServers: settings.speedtest.otherServers });
+  else app.register(site, { webRoot, speedServers: settings.speedtest.otherServers, api });
   return app;
 }

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { description, version } from '../package.json';
 import { CommandError } from './commandError';
+import { orgCommand } from './organisations/orgCommand';
 import { serveCommand } from './serve/serveCommand';
 import { testCommand } from './speedtest/testCommand';
 
@@ -14,6 +15,7 @@ const program = new Command('gaugelark')
   .description(description)
   .version(version)
   .addCommand(serveCommand(webRoot))
+  .addCommand(orgCommand())
   .addCommand(testCommand());
 
 try {

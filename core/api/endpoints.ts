@@ -34,6 +34,9 @@ export interface Endpoint {
   reply: z.ZodType;
 }
 
+/** The message of a 401. */
+export const SIGN_IN_AGAIN = 'Sign in to continue';
+
 /** The JSON of every other status. */
 export const errorReplySchema = z.object({ message: z.string() });
 

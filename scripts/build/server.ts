@@ -11,7 +11,7 @@ export async function buildServer(folder: string): Promise<void> {
   await Promise.all(earlier.map((name) => rm(join(folder, name))));
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/cli.ts'],
+    entryPoints: { cli: 'server/cli.ts', apiWorker: 'server/api/worker.ts' },
     outdir: folder,
     bundle: true,
     splitting: true,

@@ -5,7 +5,7 @@ const collect = (value: string, earlier: string[] = []): string[] => [...earlier
 
 export function serveCommand(webRoot: string): Command {
   return new Command('serve')
-    .description('serve the speed test and the web app')
+    .description('serve the speed test, the web app and the enterprise API')
     .option('--host <address>', 'address to listen on; TLS only, unless loopback', '127.0.0.1')
     .addOption(new Option('--port <number>', '0 picks a free port').env('PORT').default('8080'))
     .option('--data <folder>', 'where the server keeps its files', 'data')
@@ -29,6 +29,14 @@ export function serveCommand(webRoot: string): Command {
         '--trust-proxy [addresses]',
         'believe X-Forwarded-* from these addresses or ranges, separated by commas',
       ).preset('127.0.0.1,::1'),
+    )
+    .addHelpText(
+      'after',
+      `
+Environment:
+  DATABASE_URL  a PostgreSQL database, in place of SQLite in the data folder
+  SMTP_URL      the mail server that sends sign-in codes
+  SMTP_FROM     the sender of those messages`,
     )
     .action(async (flags: ServeFlags) => {
       const { serve } = await import('./serve');

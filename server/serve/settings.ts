@@ -2,8 +2,11 @@ import { resolve } from 'node:path';
 import { canonicalHost, isLoopbackHost } from '@gaugelark/core/address/serverAddress';
 import { speedServerSchema } from '@gaugelark/core/speedtest/protocol';
 import ipaddr from 'ipaddr.js';
+import type { ApiSettings } from '../api/messages';
 import type { AppSettings } from '../app';
 import { CommandError } from '../commandError';
+import { locateDatabase } from '../database/location';
+import { chooseDelivery } from '../signIn/delivery';
 import type { CertificateSource } from '../tls/credentials';
 import { readSpeedServers } from './speedServerList';
 
@@ -30,6 +33,8 @@ export interface ServerSettings extends AppSettings {
   dataDir: string;
   /** Null for plain HTTP, which only a loopback host may speak. */
   certificate: CertificateSource | null;
+  /** Null for a server with no database, and so no enterprise API. */
+  api: ApiSettings | null;
 }
 
 function refuse(flag: string, rule: string, value: string): never {
@@ -70,6 +75,10 @@ function chooseCertificate(flags: ServeFlags, host: string): CertificateSource |
   return { folder: resolve(flags.data, 'tls'), names: [...names, host] };
 }
 
+function readApiSettings({ data, local = false }: ServeFlags, env: NodeJS.ProcessEnv): ApiSettings {
+  return { database: locateDatabase(data, env), delivery: chooseDelivery(env, local) };
+}
+
 /** Checks every flag, before anything is created or opened. */
 export async function readSettings(flags: ServeFlags, webRoot: string): Promise<ServerSettings> {
   const typedHost = parseHost('--host', flags.host);
@@ -87,6 +96,7 @@ export async function readSettings(flags: ServeFlags, webRoot: string): Promise<
     local: flags.local ?? false,
     trustedProxies: flags.trustProxy?.split(',').map(parseProxy) ?? [],
     webRoot: flags.speedOnly ? null : webRoot,
+    api: flags.speedOnly ? null : readApiSettings(flags, process.env),
     speedtest: {
       id: parseLabel('id', flags.id),
       name: parseLabel('name', flags.name),

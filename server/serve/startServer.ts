@@ -1,7 +1,7 @@
 import type { Server as HttpsServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
-import { createApp } from '../app';
+import { ApiThread } from '../api/thread';
 import { CommandError, reasonOf } from '../commandError';
 import { prepareDataFolder } from '../dataFolder';
 import { reachableAddresses } from '../machineAddresses';
@@ -37,10 +37,19 @@ async function listen(app: FastifyInstance, host: string, port: number): Promise
   return (app.server.address() as AddressInfo).port;
 }
 
-export async function startServer(settings: ServerSettings): Promise<RunningServer> {
+async function startApp(
+  settings: ServerSettings,
+  thread: ApiThread | null,
+): Promise<RunningServer> {
   const { host, certificate } = settings;
-  await prepareDataFolder(settings.dataDir);
-  const app = createApp(settings, certificate && (await loadCredentials(certificate)));
+  // The database opens on its own thread while this one loads the rest.
+  const [{ createApp }, credentials] = await Promise.all([
+    import('../app'),
+    certificate && loadCredentials(certificate),
+    thread?.run('ready').catch((error: Error) => Promise.reject(new CommandError(error.message))),
+  ]);
+  const app = createApp(settings, credentials, thread && { thread });
+  app.addHook('onClose', async () => thread?.close());
   if (certificate) keepCredentialsFresh(app.server as HttpsServer, certificate);
 
   const port = await listen(app, host, settings.port);
@@ -48,4 +57,15 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
     `${certificate ? 'https' : 'http'}://${authorityOf(name, port)}`;
   const [first = host, ...others] = reachableAddresses(host);
   return { url: urlOf(first), otherUrls: others.map(urlOf), close: () => app.close() };
+}
+
+export async function startServer(settings: ServerSettings): Promise<RunningServer> {
+  await prepareDataFolder(settings.dataDir);
+  const thread = settings.api && new ApiThread(settings.api);
+  try {
+    return await startApp(settings, thread);
+  } catch (error) {
+    await thread?.close();
+    throw error;
+  }
 }

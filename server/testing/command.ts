@@ -15,7 +15,8 @@ export function spawnCommand(args: string[], { built, env }: CommandOptions = {}
   const entry = built ? ['dist/cli.js'] : ['--import', 'tsx', 'server/cli.ts'];
   const child = spawn(process.execPath, [...entry, ...args], {
     cwd: ROOT,
-    env: { ...process.env, ...env },
+    // A developer's own database and mail server are never the tests'.
+    env: { ...process.env, DATABASE_URL: '', SMTP_URL: '', ...env },
   });
   const printed = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {

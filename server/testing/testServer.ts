@@ -12,6 +12,7 @@ export async function startTestServer(overrides: Partial<ServerSettings> = {}) {
     port: 0,
     dataDir: tempFolder(),
     certificate: null,
+    api: null,
     local: false,
     trustedProxies: [],
     webRoot: tempFolder({ 'index.html': TEST_PAGE }),

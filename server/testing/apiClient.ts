@@ -1,0 +1,33 @@
+import {
+  checkedReply,
+  httpCall,
+  type CallInput,
+  type EndpointName,
+} from '@gaugelark/core/api/calls';
+
+/** Calls the enterprise API with this token, or with none. */
+export function apiClient(url: string, token?: string) {
+  const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+
+  /** Gives whatever comes back. */
+  async function attempt(name: EndpointName, input: object = {}) {
+    const { method, url: path, body } = httpCall(name, input as never);
+    const response = await fetch(url + path, {
+      method,
+      headers: body === undefined ? headers : { ...headers, 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+    return { status: response.status, json: await response.json() };
+  }
+
+  /** Throws unless the call succeeds with the reply that the contract promises. */
+  async function call<Name extends EndpointName>(name: Name, input = {} as CallInput<Name>) {
+    const { status, json } = await attempt(name, input);
+    if (status !== 200) throw new Error(`${name} answered ${status}: ${json.message}`);
+    return checkedReply(name, json);
+  }
+
+  return { attempt, call, headers };
+}
+
+export type ApiClient = ReturnType<typeof apiClient>;
