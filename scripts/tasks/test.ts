@@ -2,7 +2,9 @@ import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ensureBrowser } from '../browser';
+import { findPostgres, NO_POSTGRES } from '../postgres';
 import { announce, attemptNpm, TaskError } from '../processes.js';
+import { attemptApt } from '../system';
 import { sum, tallyRun, type Tally } from '../test/tally';
 import { attemptTool } from '../tools';
 import build from './build';
@@ -45,10 +47,12 @@ export default async function test(names: string[] = []): Promise<void> {
   if (unknown !== undefined)
     throw new TaskError(`Choose from ${known.join(', ')}, not "${unknown}"`);
   ensureBrowser();
+  if (!findPostgres()) attemptApt(['postgresql']);
   await build();
 
   const chosen = Object.entries(RUNNERS).filter(([name]) => !names.length || names.includes(name));
   const { passed, failed } = sum(chosen.map(([name, run]) => runSuite(name, run)));
+  if (!findPostgres()) console.warn(NO_POSTGRES);
   console.log(`${passed} passed, ${failed} failed`);
   if (failed > 0) process.exitCode = 1;
 }

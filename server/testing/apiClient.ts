@@ -27,7 +27,18 @@ export function apiClient(url: string, token?: string) {
     return checkedReply(name, json);
   }
 
-  return { attempt, call, headers };
-}
+  const send = async (...records: unknown[]) =>
+    (await call('sync', { body: { records } })).outcomes;
 
-export type ApiClient = ReturnType<typeof apiClient>;
+  async function allSamples(id: string) {
+    let page = await call('listSamples', { params: { id }, query: {} });
+    const samples = [...page.items];
+    while (page.next !== null) {
+      page = await call('listSamples', { params: { id }, query: { after: page.next } });
+      samples.push(...page.items);
+    }
+    return samples;
+  }
+
+  return { attempt, call, send, allSamples, headers };
+}

@@ -5,18 +5,22 @@ import { tempFolder } from './folders';
 
 export const TEST_PAGE = '<!doctype html><title>The app</title>';
 
+export const TEST_SETTINGS: Omit<ServerSettings, 'dataDir' | 'webRoot'> = {
+  host: '127.0.0.1',
+  port: 0,
+  certificate: null,
+  api: null,
+  local: false,
+  trustedProxies: [],
+  speedtest: { id: 'test', name: 'Test server', otherServers: [] },
+};
+
 /** The real server in this process, on a free loopback port until the test ends. */
 export async function startTestServer(overrides: Partial<ServerSettings> = {}) {
   const server = await startServer({
-    host: '127.0.0.1',
-    port: 0,
+    ...TEST_SETTINGS,
     dataDir: tempFolder(),
-    certificate: null,
-    api: null,
-    local: false,
-    trustedProxies: [],
     webRoot: tempFolder({ 'index.html': TEST_PAGE }),
-    speedtest: { id: 'test', name: 'Test server', otherServers: [] },
     ...overrides,
   });
   onTestFinished(server.close);
