@@ -17,10 +17,11 @@ export async function readCode(
   email: string,
   request: () => Promise<unknown>,
 ) {
-  const seen = server.output().length;
+  const codes = () => server.output().split(`Sign-in code for ${email}: `).slice(1);
+  const seen = codes().length;
   await request();
   for (let tries = 0; tries < 2000; tries++) {
-    const printed = server.output().slice(seen).split(`Sign-in code for ${email}: `)[1];
+    const printed = codes()[seen];
     if (printed && printed.length >= 6) return printed.slice(0, 6);
     await setTimeout(10);
   }
