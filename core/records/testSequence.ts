@@ -1,16 +1,36 @@
 import { z } from 'zod';
+import { OPTION_RANGES } from '../speedtest/options';
 import { idSchema, labelSchema } from './fields';
 
 export const STEP_TYPES = ['speed', 'ping', 'dns', 'idle'] as const;
 export const MAX_SEQUENCE_STEPS = 20;
 
-export const sequenceStepSchema = z.object({
-  type: z.enum(STEP_TYPES),
-  /** For a speed step, the seconds of each direction. */
-  durationS: z.int().min(1).max(3600),
-  /** A host for the server to ping or look up. Without one, a ping goes from the phone. */
-  target: z.string().max(253).nullable(),
-});
+const SPEED_SECONDS = OPTION_RANGES.durationS;
+
+export const sequenceStepSchema = z
+  .object({
+    type: z.enum(STEP_TYPES),
+    /** For a speed step, the seconds of each direction. */
+    durationS: z.int().min(1).max(3600),
+    /** A host for the server to ping or look up. Without one, a ping goes from the phone. */
+    target: z.string().min(1).max(253).nullable(),
+  })
+  .refine(
+    ({ type, durationS }) =>
+      type !== 'speed' || (durationS >= SPEED_SECONDS.min && durationS <= SPEED_SECONDS.max),
+    {
+      path: ['durationS'],
+      error: `A speed step takes ${SPEED_SECONDS.min} to ${SPEED_SECONDS.max} seconds`,
+    },
+  )
+  .refine(({ type, target }) => type !== 'dns' || target !== null, {
+    path: ['target'],
+    error: 'A dns step needs a host to look up',
+  })
+  .refine(({ type, target }) => type === 'ping' || type === 'dns' || target === null, {
+    path: ['target'],
+    error: 'Only ping and dns steps take a host',
+  });
 export type SequenceStep = z.infer<typeof sequenceStepSchema>;
 
 export const testSequenceSchema = z.object({
