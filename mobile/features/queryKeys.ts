@@ -6,4 +6,8 @@ export const queryKeys = {
   result: (id: string): string[] => ['results', 'whole', id],
   network: ['network'],
   locationPermission: ['locationPermission'],
+  sessions: ['sessions'],
+  driveRecovery: ['driveRecovery'],
+  sessionList: ['sessions', 'list'],
+  session: (id: string): string[] => ['sessions', 'whole', id],
 } as const;

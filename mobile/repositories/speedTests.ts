@@ -2,6 +2,7 @@ import type { Measurement, TestResult } from '@gaugelark/core/records/testResult
 import { runSpeedTest } from '@gaugelark/core/speedtest/engine';
 import { SpeedTestError } from '@gaugelark/core/speedtest/failure';
 import type { TestOptions } from '@gaugelark/core/speedtest/options';
+import type { EnginePlatform } from '@gaugelark/core/speedtest/platform';
 import type { Progress } from '@gaugelark/core/speedtest/progress';
 import type { SpeedServer } from '@gaugelark/core/speedtest/protocol';
 import { readConnectivity, watchConnectivity, type Connectivity } from '@/services/connectivity';
@@ -26,6 +27,8 @@ export interface TestRequest {
   workOrderId?: string;
   /** For a caller that keeps the app running in the background, as a drive recording does. */
   survivesBackground?: boolean;
+  /** For such a caller: one whose clock runs there too. */
+  platform?: EnginePlatform;
 }
 
 let lastRun: { signal: AbortSignal; ended: Promise<unknown> } | null = null;
@@ -112,7 +115,7 @@ async function measure({ options, ...request }: TestRequest): Promise<Measuremen
   let listed: SpeedServer[] | undefined;
   try {
     return await runSpeedTest({
-      platform: enginePlatform,
+      platform: request.platform ?? enginePlatform,
       homeUrl,
       // The list is only a fallback, so trouble with its storage never costs a test.
       knownServers: await readKnownServers(homeUrl).catch(() => undefined),

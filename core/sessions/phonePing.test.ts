@@ -1,0 +1,41 @@
+import { describe, expect, it } from 'vitest';
+import type { EnginePlatform } from '../speedtest/platform';
+import { ECHO_HEADER, SPEEDTEST_PATHS } from '../speedtest/protocol';
+import { VirtualClock } from '../testing/virtualClock';
+import { pingSpeedServer } from './phonePing';
+
+const homeUrl = 'https://speed.test';
+
+/** Pings a server that answers with this status after 30 ms, or never. */
+function pingWith(status: number | null) {
+  const clock = new VirtualClock();
+  const fetch: EnginePlatform['fetch'] = async (address) => {
+    await new Promise<void>((done) => status && clock.after(30, done));
+    const { pathname, searchParams } = new URL(address);
+    const list = JSON.stringify([{ id: 'one', name: 'One', url: homeUrl }]);
+    const headers = { [ECHO_HEADER]: searchParams.get('n')! };
+    return new Response(pathname === SPEEDTEST_PATHS.servers ? list : '', {
+      status: status!,
+      headers,
+    });
+  };
+  return clock.run(pingSpeedServer({ platform: { fetch, clock, connectionLimit: 6 }, homeUrl }));
+}
+
+describe('a ping from the phone', () => {
+  it('gives the median round trip', async () => {
+    expect(await pingWith(200)).toMatchObject({ outcome: 'done', latencyMs: 30, lossPct: 0 });
+  });
+
+  it('fails with all lost when nothing answers', async () => {
+    expect(await pingWith(null)).toMatchObject({
+      outcome: 'failed',
+      latencyMs: null,
+      lossPct: 100,
+    });
+  });
+
+  it.each([403, 429, 502, 503])('does not blame the coverage for status %i', async (status) => {
+    expect(await pingWith(status)).toMatchObject({ outcome: 'refused', lossPct: null });
+  });
+});

@@ -1,0 +1,1 @@
+export { DriveSummaryScreen as default } from '@/features/drive/DriveSummaryScreen';

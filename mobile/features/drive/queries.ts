@@ -1,0 +1,41 @@
+import type { SessionList, StoredSession } from '@gaugelark/core/storage/sessionStore';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { queryKeys } from '@/features/queryKeys';
+import { recoverDrive, type DriveRefusal } from '@/repositories/drives';
+import { readDriveResults } from '@/repositories/driveRig';
+import { listSessions, readSession } from '@/repositories/sessions';
+import type { StepSpeeds } from '@/features/sessions/StepList';
+
+function useRefetchOnReturn<Data>(query: UseQueryResult<Data>): UseQueryResult<Data> {
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  return query;
+}
+
+export function useSessionList(): UseQueryResult<SessionList> {
+  return useRefetchOnReturn(useQuery({ queryKey: queryKeys.sessionList, queryFn: listSessions }));
+}
+
+/** Reopens a drive that a kill left behind. Its data says why one could not be reopened. */
+export function useRecovery(): UseQueryResult<DriveRefusal | null> {
+  return useQuery({ queryKey: queryKeys.driveRecovery, queryFn: recoverDrive });
+}
+
+export type StoredDrive = StoredSession & { results: StepSpeeds[] };
+
+async function readDrive(id: string): Promise<StoredDrive | null> {
+  const stored = await readSession(id);
+  return stored && { ...stored, results: await readDriveResults(stored) };
+}
+
+export function useStoredDrive(id: string): UseQueryResult<StoredDrive | null> {
+  return useQuery({
+    queryKey: queryKeys.session(id),
+    queryFn: () => readDrive(id),
+    // Comparing or keeping 14,400 samples costs more than reading them again.
+    structuralSharing: false,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,57 @@
+import type { Conditions, DriveRig } from '@gaugelark/core/drive/driveRig';
+import type { TestResult } from '@gaugelark/core/records/testResult';
+import { Collection } from '@gaugelark/core/storage/collection';
+import { openDriveStore } from '@gaugelark/core/storage/driveStore';
+import { RESULT_KIND } from '@gaugelark/core/storage/resultKind';
+import type { StoredSession } from '@gaugelark/core/storage/sessionStore';
+import { getBatteryLevelAsync } from 'expo-battery';
+import { readBatteryTempC } from '@/modules/device-probe/deviceProbe';
+import { keyValueStore } from '@/services/keyValueStore';
+import { readNetwork, readRf } from '@/services/radio';
+import { recordingClock } from '@/services/recordingClock';
+import { runDriveStep } from './driveSteps';
+import type { DriveTracker } from './driveTracker';
+import type { OwnedSession } from './sessions';
+
+const results = new Collection(keyValueStore, RESULT_KIND);
+
+async function readConditions(): Promise<Conditions> {
+  const [{ networkType, carrier }, rf, level, batteryTempC] = await Promise.all([
+    readNetwork(),
+    readRf().catch(() => null),
+    getBatteryLevelAsync().catch(() => -1),
+    readBatteryTempC().catch(() => null),
+  ]);
+  const batteryPct = level >= 0 ? Math.round(level * 100) : null;
+  return {
+    networkType,
+    carrier,
+    cell: rf?.available ? rf.reading : null,
+    batteryPct,
+    batteryTempC,
+  };
+}
+
+/** This phone's clock, sensors, network and storage, for one drive. */
+export function driveRigFor(
+  { session, owner }: OwnedSession,
+  tracker: DriveTracker,
+  onChange: DriveRig['onChange'],
+): DriveRig {
+  return {
+    clock: recordingClock,
+    wallMs: Date.now,
+    readConditions,
+    latestFix: () => tracker.latestFix,
+    runStep: (step, signal) => runDriveStep(step, session, signal),
+    store: openDriveStore(keyValueStore, session.id, owner),
+    onChange,
+  };
+}
+
+/** The results of a drive's speed steps, without those that were deleted. */
+export async function readDriveResults({ steps, owner }: StoredSession): Promise<TestResult[]> {
+  const ids = steps.flatMap(({ resultId }) => resultId ?? []);
+  const found = await Promise.all(ids.map((id) => results.get(id, owner)));
+  return found.flatMap((envelope) => envelope?.record ?? []);
+}
