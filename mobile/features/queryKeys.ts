@@ -4,6 +4,7 @@ export const queryKeys = {
   resultList: ['results', 'summaries', 'list'],
   latestResult: ['results', 'summaries', 'latest'],
   result: (id: string): string[] => ['results', 'whole', id],
+  diagnosticRuns: ['diagnosticRuns'],
   network: ['network'],
   locationPermission: ['locationPermission'],
   sessions: ['sessions'],

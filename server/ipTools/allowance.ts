@@ -1,4 +1,4 @@
-import { Refusal } from './failures';
+import { Refusal } from '../api/refusal';
 
 export interface Quota {
   /** Of each of ping, traceroute and DNS, in one period. */

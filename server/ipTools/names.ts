@@ -1,8 +1,9 @@
 import { isIP } from 'node:net';
 import type { RecordType } from '@gaugelark/core/ipTools/limits';
 import ipaddr from 'ipaddr.js';
+import { Refusal } from '../api/refusal';
 import { judgeAddress, type Reach } from './addressPolicy';
-import { Refusal, ToolFailure } from './failures';
+import { ToolFailure } from './failures';
 import type { DnsRecord, Resolve } from './resolver';
 
 const MEANINGS: Record<string, string> = {

@@ -14,10 +14,10 @@ import type {
   FastifySchemaValidationError,
 } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { Refusal } from '../api/refusal';
 import { machineAddresses } from '../machineAddresses';
 import { Places, TOOL_LIMITS, type Caller, type ToolLimits } from './allowance';
 import { eventWriter, lifetimeOf } from './eventStream';
-import { Refusal } from './failures';
 import { SYSTEM_PROBERS, type Probers } from './probers';
 import { dnsResolver, type Resolve } from './resolver';
 import { runTool } from './run';
@@ -39,7 +39,8 @@ const callerOf = (request: FastifyRequest): Caller => request.getDecorator<Calle
 const toolOf = (request: FastifyRequest): string => (request.body as ToolRequest).tool;
 
 const SCHEMA = {
-  tags: ['IP tools'],
+  operationId: 'runIpTool',
+  security: [{ token: [] }],
   summary: 'Run ping, traceroute, a DNS lookup or a port scan from the server',
   description:
     'Streams one JSON event a line. Closing the connection cancels the run. ' +

@@ -6,8 +6,9 @@ import {
   type ToolEvent,
 } from '@gaugelark/core/ipTools/protocol';
 import type { ToolRequest } from '@gaugelark/core/ipTools/request';
+import { Refusal } from '../api/refusal';
 import { maskSecrets, type Reach } from './addressPolicy';
-import { Refusal, ToolFailure } from './failures';
+import { ToolFailure } from './failures';
 import { Names } from './names';
 import type { Probers } from './probers';
 import type { Resolve } from './resolver';

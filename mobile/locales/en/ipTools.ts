@@ -1,1 +1,62 @@
-export default {} as const;
+import {
+  MAX_HOPS,
+  MAX_PING_COUNT,
+  MAX_PORTS,
+  REQUEST_PROBLEMS,
+} from '@gaugelark/core/ipTools/limits';
+
+export default {
+  title: 'IP Tools',
+  subtitle: 'Run from the server',
+  fromServer: 'The figures are measured from the server, not from this device.',
+  tool: 'Tool',
+  tools: { ping: 'Ping', traceroute: 'Traceroute', dns: 'DNS', portscan: 'Port scan' },
+  host: { label: 'Host', example: 'example.com or 192.168.1.1' },
+  count: { label: 'Count', hint: `1 to ${MAX_PING_COUNT} pings` },
+  maxHops: { label: 'Maximum hops', hint: `1 to ${MAX_HOPS}` },
+  recordType: 'Record type',
+  ports: {
+    label: 'Ports',
+    example: '22, 80, 8000-8010',
+    hint: `A list or range of up to ${MAX_PORTS} TCP ports`,
+  },
+  problems: REQUEST_PROBLEMS,
+  run: 'Run',
+  confirm: {
+    title: 'Scan {{host}}?',
+    message: 'This host is outside private ranges. Scan only systems you are allowed to test.',
+    action: 'Scan',
+  },
+  signIn: {
+    message: "This server keeps its IP tools for its organisation's members.",
+    action: 'Sign in',
+  },
+  noServer: { message: 'The IP tools need a server.', action: 'Open Settings' },
+  startFailed: 'The run could not start',
+  saveFailed: 'This run is not saved',
+  waiting: 'Waiting for the server…',
+  noOutput: 'No output',
+  status: { running: 'Running', done: 'Done', failed: 'Failed', cancelled: 'Cancelled' },
+  reasons: {
+    offline: 'No connection',
+    noServer: 'No server is set',
+    unreachable: 'Server unreachable',
+    dropped: 'The connection to the server was lost',
+    foreign: 'The server does not offer IP tools. Check its address in Settings',
+    abandoned: 'The app closed before this run ended',
+  },
+  saved: {
+    title: 'Saved runs',
+    row: '{{tool}} {{target}}, {{status}}, {{time}}',
+    emptyTitle: 'No runs yet',
+    emptyMessage: 'Go back and run a tool. Each run is kept here.',
+    unread_one: '{{count}} run could not be read and is left out.',
+    unread_other: '{{count}} runs could not be read and are left out.',
+  },
+  detail: {
+    title: 'Saved run',
+    started: 'Started',
+    missingTitle: 'This run is not here',
+    missingMessage: 'It was deleted, or belongs to someone who has signed out.',
+  },
+} as const;

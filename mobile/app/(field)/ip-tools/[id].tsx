@@ -1,0 +1,1 @@
+export { SavedRunScreen as default } from '@/features/ipTools/SavedRunScreen';

@@ -1,0 +1,1 @@
+export { IpToolsScreen as default } from '@/features/ipTools/IpToolsScreen';

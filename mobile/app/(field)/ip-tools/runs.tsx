@@ -1,0 +1,1 @@
+export { SavedRunsScreen as default } from '@/features/ipTools/SavedRunsScreen';

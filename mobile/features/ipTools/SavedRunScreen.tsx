@@ -1,0 +1,53 @@
+import type { DiagnosticRun } from '@gaugelark/core/records/diagnosticRun';
+import { useLocalSearchParams } from 'expo-router';
+import Terminal from 'lucide-react-native/icons/terminal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useFormat } from '@/features/units/useFormat';
+import { useSavedRun } from './queries';
+import { RunOutput } from './RunOutput';
+
+export function SavedRunScreen(): ReactElement {
+  const { t } = useTranslation('ipTools');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useSavedRun(id);
+  return (
+    <Screen title={t('detail.title')} subtitle={t('title')}>
+      <QueryView query={query}>
+        {(run) =>
+          run ? (
+            <>
+              <RunOutput run={run} />
+              <RunDetails run={run} />
+            </>
+          ) : (
+            <EmptyView
+              icon={Terminal}
+              title={t('detail.missingTitle')}
+              message={t('detail.missingMessage')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function RunDetails({ run }: { run: DiagnosticRun }): ReactElement {
+  const { t } = useTranslation('ipTools');
+  const { count, maxHops, recordType, ports } = run.params;
+  return (
+    <Card>
+      <DetailRow label={t('detail.started')} value={useFormat().fullTime(run.startedAt)} />
+      {count !== undefined && <DetailRow label={t('count.label')} value={String(count)} />}
+      {maxHops !== undefined && <DetailRow label={t('maxHops.label')} value={String(maxHops)} />}
+      {recordType !== undefined && <DetailRow label={t('recordType')} value={recordType} />}
+      {ports && <DetailRow label={t('ports.label')} value={ports.join(', ')} />}
+    </Card>
+  );
+}
