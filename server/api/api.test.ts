@@ -2,6 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { httpCall, type EndpointName } from '@gaugelark/core/api/calls';
 import { ENDPOINTS } from '@gaugelark/core/api/endpoints';
 import { MAX_SYNC_BYTES } from '@gaugelark/core/api/sync';
+import { RUN_PATH } from '@gaugelark/core/ipTools/protocol';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { apiClient } from '../testing/apiClient';
@@ -140,6 +141,17 @@ describeBackend((backend) => {
     expect(await announce(MAX_SYNC_BYTES, 'Accept: */*')).toMatch(/^HTTP\/1.1 401/);
   });
 
+  it('lets only members reach the IP tools', async () => {
+    const { engineer } = await backend.newOrganisation();
+    const sendNothing = async (authorization: Record<string, string>) => {
+      const headers = { ...authorization, 'content-type': 'application/json' };
+      return (await fetch(backend.url + RUN_PATH, { method: 'POST', headers, body: '{}' })).status;
+    };
+    expect([await sendNothing({}), await sendNothing(engineer.headers)]).toEqual([401, 400]);
+    await engineer.call('signOut');
+    expect(await sendNothing(engineer.headers)).toBe(401);
+  });
+
   describe('over HTTP', () => {
     it('gives the app to a browser that navigates to a path that the API shares', async () => {
       const headers = { accept: 'text/html' };
@@ -189,6 +201,7 @@ describeBackend((backend) => {
           responses: { 200: { content: { 'application/json': { schema: {} } } } },
         });
       }
+      expect(paths).toHaveProperty([RUN_PATH, 'post']);
       expect(JSON.stringify(paths['/sync'].post.requestBody)).toContain('"rsrp"');
     });
   });

@@ -29,5 +29,10 @@ export async function connect(path: string): Promise<Dialect> {
   // With WAL's usual NORMAL, a power cut can lose what was acknowledged.
   file.pragma('synchronous = FULL');
   file.pragma('secure_delete = FAST');
+  // Random ids make every batch touch much of the index. These keep those pages in memory, and
+  // copy each back from the log once for many batches.
+  file.pragma('cache_size = -65536');
+  file.pragma('temp_store = MEMORY');
+  file.pragma('wal_autocheckpoint = 16000');
   return new SqliteDialect({ database: file });
 }

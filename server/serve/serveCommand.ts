@@ -1,10 +1,11 @@
 import { Command, Option } from 'commander';
+import { ipToolsOptions } from '../ipTools/options';
 import type { ServeFlags } from './settings';
 
 const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
 
 export function serveCommand(webRoot: string): Command {
-  return new Command('serve')
+  const command = new Command('serve')
     .description('serve the speed test, the web app and the enterprise API')
     .option('--host <address>', 'address to listen on; TLS only, unless loopback', '127.0.0.1')
     .addOption(new Option('--port <number>', '0 picks a free port').env('PORT').default('8080'))
@@ -42,4 +43,6 @@ Environment:
       const { serve } = await import('./serve');
       await serve(flags, webRoot);
     });
+  for (const option of ipToolsOptions()) command.addOption(option);
+  return command;
 }

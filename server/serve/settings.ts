@@ -6,12 +6,14 @@ import type { ApiSettings } from '../api/messages';
 import type { AppSettings } from '../app';
 import { CommandError } from '../commandError';
 import { locateDatabase } from '../database/location';
+import type { IpToolsFlags } from '../ipTools/options';
+import { readIpToolsSettings, type IpToolsSettings } from '../ipTools/settings';
 import { chooseDelivery } from '../signIn/delivery';
 import type { CertificateSource } from '../tls/credentials';
 import { readSpeedServers } from './speedServerList';
 
 /** The flags of `gaugelark serve`, as typed. */
-export interface ServeFlags {
+export interface ServeFlags extends IpToolsFlags {
   host: string;
   port: string;
   data: string;
@@ -33,8 +35,9 @@ export interface ServerSettings extends AppSettings {
   dataDir: string;
   /** Null for plain HTTP, which only a loopback host may speak. */
   certificate: CertificateSource | null;
-  /** Null for a server with no database, and so no enterprise API. */
+  /** Null for a server with no database, and so no enterprise API or IP tools. */
   api: ApiSettings | null;
+  ipTools: IpToolsSettings;
 }
 
 function refuse(flag: string, rule: string, value: string): never {
@@ -97,6 +100,7 @@ export async function readSettings(flags: ServeFlags, webRoot: string): Promise<
     trustedProxies: flags.trustProxy?.split(',').map(parseProxy) ?? [],
     webRoot: flags.speedOnly ? null : webRoot,
     api: flags.speedOnly ? null : readApiSettings(flags, process.env),
+    ipTools: readIpToolsSettings(flags),
     speedtest: {
       id: parseLabel('id', flags.id),
       name: parseLabel('name', flags.name),

@@ -41,14 +41,14 @@ async function startApp(
   settings: ServerSettings,
   thread: ApiThread | null,
 ): Promise<RunningServer> {
-  const { host, certificate } = settings;
+  const { host, certificate, ipTools, local } = settings;
   // The database opens on its own thread while this one loads the rest.
   const [{ createApp }, credentials] = await Promise.all([
     import('../app'),
     certificate && loadCredentials(certificate),
     thread?.run('ready').catch((error: Error) => Promise.reject(new CommandError(error.message))),
   ]);
-  const app = createApp(settings, credentials, thread && { thread });
+  const app = createApp(settings, credentials, thread && { thread, ipTools, local });
   app.addHook('onClose', async () => thread?.close());
   if (certificate) keepCredentialsFresh(app.server as HttpsServer, certificate);
 

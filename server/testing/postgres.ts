@@ -20,7 +20,8 @@ export function engines(): Engine[] {
 /** PostgreSQL refuses to run as root. */
 function unprivileged(folder: string) {
   if (process.getuid?.() !== 0) return {};
-  const [uid, gid] = ['-u', '-g'].map((flag) => Number(execFileSync('id', [flag, 'nobody'])));
+  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
+  const [uid, gid] = [idOf('-u'), idOf('-g')];
   chownSync(folder, uid, gid);
   return { uid, gid };
 }

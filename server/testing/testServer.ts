@@ -10,6 +10,7 @@ export const TEST_SETTINGS: Omit<ServerSettings, 'dataDir' | 'webRoot'> = {
   port: 0,
   certificate: null,
   api: null,
+  ipTools: { open: false, privateRanges: [], dnsServer: null },
   local: false,
   trustedProxies: [],
   speedtest: { id: 'test', name: 'Test server', otherServers: [] },
