@@ -50,7 +50,7 @@ describe('the drive recorder', () => {
     await phone.recorder.resume();
     await phone.pass(10);
     expect(phone.recorder.finished).toBe(true);
-    expect((await phone.stored()).session.endedAt).toBe(instantAt(4 * 3600 - 1));
+    expect((await phone.stored()).session.endedAt).toBe(instantAt(4 * 3600));
   });
 
   it('ends a drive found the next day at its last sample', async () => {

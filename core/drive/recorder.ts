@@ -1,7 +1,7 @@
 import type { Session } from '../records/session';
 import type { SequenceStep, TestSequence } from '../records/testSequence';
 import { OutageWatch } from '../sessions/outageWatch';
-import { Route } from '../sessions/route';
+import { GAP_AFTER_MS, Route } from '../sessions/route';
 import { placeOf, radioFieldsOf } from '../sessions/sampling';
 import type { NewSample, NewStep, SessionRecords } from '../sessions/sessionRecords';
 import { unmeasured } from '../sessions/stepFigures';
@@ -99,8 +99,9 @@ export class DriveRecorder {
   async stop(): Promise<void> {
     this.sequencer.halt();
     // A session found long after its limit ended with its last sample, not when it was found.
+    const overdueMs = this.status.elapsedMs - DRIVE_LIMIT_MS;
     const lastSign = this.lastSample?.ts ?? this.session.startedAt;
-    const endedAt = this.session.endedAt ?? (this.timeIsUp ? lastSign : this.instant());
+    const endedAt = this.session.endedAt ?? (overdueMs > GAP_AFTER_MS ? lastSign : this.instant());
     this.pausedBy = null;
     this.beatAt(this.rig.clock.nowMs() + SAMPLE_EVERY_MS.normal);
     await this.become({ state: 'stopped', endedAt });

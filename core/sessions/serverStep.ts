@@ -12,8 +12,9 @@ export function toolRequestFor({ type, target, durationS }: SequenceStep): ToolR
   return { tool: 'ping', host, count: Math.min(durationS, MAX_PING_COUNT) };
 }
 
-export function serverStepFigures(outcome: ToolOutcome): StepFigures {
-  if (outcome.kind === 'done') return measured(outcome, 'server');
+/** Takes the tool's outcome, or the name of what kept it from having one. */
+export function serverStepFigures(outcome: ToolOutcome | { kind: string }): StepFigures {
+  if ('latencyMs' in outcome) return measured(outcome, 'server');
   const figures = unmeasured(outcome.kind === 'foreign' ? 'intercepted' : outcome.kind, 'server');
   if (!('reason' in outcome) || outcome.kind === 'signedOut') return figures;
   return {

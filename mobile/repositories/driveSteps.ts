@@ -1,17 +1,19 @@
 import type { StepOutcome } from '@gaugelark/core/drive/driveRig';
-import { streamTool } from '@gaugelark/core/ipTools/client';
 import type { Session } from '@gaugelark/core/records/session';
 import type { SequenceStep } from '@gaugelark/core/records/testSequence';
 import { serverStepFigures, toolRequestFor } from '@gaugelark/core/sessions/serverStep';
 import { forFieldWork } from '@gaugelark/core/sessions/phonePing';
 import { measured, unmeasured, type StepFigures } from '@gaugelark/core/sessions/stepFigures';
-import { readConnectivity } from '@/services/connectivity';
+import { runScoped } from '@gaugelark/core/speedtest/scope';
 import { enginePlatform } from '@/services/enginePlatform';
 import { recordingClock, withFineTicks } from '@/services/recordingClock';
-import { readCredentials } from './credentials';
+import { runIpTool } from './ipTools';
 import { pingFromPhone } from './phonePing';
 import { measureResult } from './speedTests';
 import { failureOf } from './testFailure';
+
+/** The longest ping takes 50 s. */
+const SERVER_STEP_LIMIT_MS = 70_000;
 
 const platform = forFieldWork({ ...enginePlatform, clock: recordingClock });
 
@@ -35,13 +37,13 @@ async function runSpeedStep(
   }
 }
 
-/** Such a step comes only from a campaign, so it runs on that organisation's server. */
+/** The runner's own time limit stands still in Android's background, so this one backs it up. */
 async function runServerStep(step: SequenceStep, signal: AbortSignal): Promise<StepFigures> {
-  if (!(await readConnectivity()).connected) return unmeasured('offline', 'server');
-  const credentials = await readCredentials();
-  if (!credentials) return unmeasured('signedOut', 'server');
-  const server = { platform, url: credentials.serverUrl, token: credentials.token };
-  return serverStepFigures(await streamTool(server, toolRequestFor(step), { signal, onLine() {} }));
+  const outcome = await runScoped(recordingClock, signal, (scope) => {
+    scope.failAfter(SERVER_STEP_LIMIT_MS, 'stalled');
+    return runIpTool(toolRequestFor(step), { signal: scope.signal });
+  }).catch((error: unknown) => ({ kind: failureOf(error) }));
+  return serverStepFigures(outcome);
 }
 
 /** Runs one network step, on a clock that goes on in the background. */

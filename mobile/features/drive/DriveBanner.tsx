@@ -8,12 +8,14 @@ import { useRecovery } from './queries';
 const LOOKS = {
   running: { tone: 'brand', words: 'banner.running' },
   paused: { tone: 'caution', words: 'banner.paused' },
+  hot: { tone: 'danger', words: 'banner.hot' },
   failing: { tone: 'danger', words: 'notices.storeFailed' },
 } as const;
 
 function conditionOf({ status }: DriveState): keyof typeof LOOKS | null {
   if (!status) return null;
   if (status.storeFailure) return 'failing';
+  if (status.pausedBy === 'heat') return 'hot';
   return status.session.state === 'running' ? 'running' : 'paused';
 }
 

@@ -68,6 +68,7 @@ export default {
   banner: {
     running: 'A drive test is recording.',
     paused: 'A drive test is paused.',
+    hot: 'The drive test is paused, because the battery is too hot.',
     open: 'Open Drive Test',
   },
   summary: {
