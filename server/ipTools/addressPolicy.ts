@@ -81,7 +81,7 @@ export function judgeAddress(address: string, reach: Reach): Verdict {
 
 /** Words that could be an address, in a program's output or a TXT record. */
 const ADDRESS_LIKE =
-  /(?:[\da-f]{0,4}:){2,8}(?:\d{1,3}(?:\.\d{1,3}){3}|[\da-f]{1,4}|)|\d{1,3}(?:\.\d{1,3}){3}/gi;
+  /(?<!\w)(?:[\da-f]{0,4}:){2,8}(?:\d{1,3}(?:\.\d{1,3}){3}|[\da-f]{1,4}|)|\d{1,3}(?:\.\d{1,3}){3}/gi;
 
 /** Blanks what the caller may not learn, such as the first hops out of the operator's network. */
 export function maskSecrets(line: string, reach: Reach): string {

@@ -7,12 +7,7 @@ import {
   toolEventSchema,
 } from '@gaugelark/core/ipTools/protocol';
 import { toolRequestSchema, type ToolRequest } from '@gaugelark/core/ipTools/request';
-import type {
-  FastifyInstance,
-  FastifyReply,
-  FastifyRequest,
-  FastifySchemaValidationError,
-} from 'fastify';
+import type { FastifyInstance, FastifyRequest, FastifySchemaValidationError } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { Refusal } from '../api/refusal';
 import { machineAddresses } from '../machineAddresses';
