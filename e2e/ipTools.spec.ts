@@ -12,7 +12,7 @@ async function run(page: Page, tool: string, host: string, ports?: string) {
 
 async function expectDone(page: Page, output: string | RegExp) {
   await expect(page.getByTestId('ip-output')).toContainText(output, { timeout: 20_000 });
-  await expect(page.getByTestId('ip-status')).toHaveText('Done');
+  await expect(page.getByRole('main').getByTestId('ip-status')).toHaveText('Done');
 }
 
 test('checks 4 and 5: a bad host and too many ports are refused, with no run', async ({ page }) => {
