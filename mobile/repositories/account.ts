@@ -4,6 +4,7 @@ import { changeIdentity, currentOwner, isSameOwner, ownerOf } from '@/stores/ide
 import { callServer } from './api';
 import { failedAs } from './callFailure';
 import { readCredentials, type Credentials } from './credentials';
+import { readStatusMoves } from './statusMoves';
 import { forgetPlan } from './workPlan';
 
 export function requestCode(serverUrl: string, email: string): Promise<CallReply<'requestCode'>> {
@@ -39,4 +40,10 @@ export async function signOut(): Promise<{ revoked: boolean }> {
   await eraseToken();
   await forgetPlan();
   return { revoked: credentials === null || (await revoke(credentials)) };
+}
+
+/** How much of the member's work their server still lacks. */
+export async function countUnsent(): Promise<number> {
+  const owner = await currentOwner();
+  return owner ? (await readStatusMoves(owner)).waiting.length : 0;
 }

@@ -1,0 +1,1 @@
+export { EnterpriseLayout as default } from '@/features/signIn/EnterpriseLayout';
