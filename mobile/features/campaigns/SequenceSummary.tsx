@@ -10,7 +10,7 @@ export function SequenceSummary({ sequence }: { sequence: TestSequence }): React
     t(target === null ? 'sequence.step' : 'sequence.stepWithHost', {
       type: t(`sequence.types.${type}`),
       seconds: durationS,
-      host: target,
+      host: target ?? '',
     }),
   );
   return (

@@ -58,8 +58,8 @@ export function WorkNotices({ work: { data, error } }: { work: WorkQuery }): Rea
 function MoveReports({ moves }: { moves: StatusMoves }): ReactNode {
   const { t } = useTranslation('workOrders');
   const dismissal = useWorkChange<void, void>(dismissMoveReports);
-  const reports = moves.refused.map(({ title, status, refusal }) =>
-    t('refused.move', { title, status: t(`statuses.${status}`), reason: refusal }),
+  const reports = moves.refused.map<string>(({ title, status, refusal }) =>
+    t('refused.move', { title, status: t(`statuses.${status}`), reason: String(refusal) }),
   );
   if (moves.damaged) reports.push(t('refused.damaged'));
   if (reports.length === 0) return null;

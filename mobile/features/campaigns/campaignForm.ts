@@ -24,7 +24,7 @@ const typedSecondsSchema = z.string().transform((text, context) => {
   const [, digits] = /^\s*(\d+)(?:[.,]0)?\s*(?:s|secs?|seconds?)?\s*$/i.exec(text) ?? [];
   const seconds = durationS.safeParse(Number(digits));
   if (seconds.success) return seconds.data;
-  const range = { min: durationS.minValue, max: durationS.maxValue };
+  const range = { min: String(durationS.minValue), max: String(durationS.maxValue) };
   context.addIssue(i18next.t('campaigns:sequence.badSeconds', range));
   return z.NEVER;
 });
