@@ -2,6 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { createOrganisation } from './support/organisation';
+import { signIn } from './support/signIn';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const countOf = async (page: Page, id: string) => Number(await page.getByTestId(id).textContent());
@@ -81,4 +83,35 @@ test('a drive is one tab’s, and comes back paused in another when that tab die
   await stop(other);
   await button(other, 'Back').click();
   await expect(other.getByTestId('drive-row')).toHaveCount(1);
+});
+
+test('a work order’s drive runs its campaign’s steps for the organisation', async ({
+  page,
+  server,
+}) => {
+  const org = await createOrganisation(server);
+  const engineer = await org.addMember();
+  const steps = [
+    { type: 'speed' as const, durationS: 5, target: null },
+    { type: 'ping' as const, durationS: 2, target: '127.0.0.1' },
+  ];
+  const campaign = await org.addCampaign({ sequence: { name: 'Two steps', steps, loop: false } });
+  const order = await org.addOrder({
+    campaignId: campaign.id,
+    assigneeId: engineer.userId,
+    type: 'drive',
+  });
+  await signIn(page, server, engineer.email);
+  await expect(page.getByText(campaign.name).first()).toBeVisible();
+  const drive = await carFor(page);
+  await drive(1);
+  await page.goto(`/drive?workOrderId=${order.id}`);
+  await button(page, 'Network Test').click();
+  await expect(page.getByTestId('drive-step')).toContainText('is through', { timeout: 45_000 });
+  await stop(page);
+  await expect(page.getByTestId('step-row')).toHaveText([
+    /Speed test.*Mbps down.*Done/,
+    /Ping 127.0.0.1, from the server.*0% loss.*Done/,
+  ]);
+  await expect(page.getByText('Northwind Mobile').last()).toBeVisible();
 });
