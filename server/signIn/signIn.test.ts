@@ -1,9 +1,11 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { apiClient } from '../testing/apiClient';
 import { describeBackend, freshEmail } from '../testing/backend';
 import { startTestServer } from '../testing/testServer';
 import { tempFolder } from '../testing/folders';
 import { locateDatabase } from '../database/location';
+import { startMailSink } from '../testing/mailSink';
+import { createCourier } from './courier';
 import { chooseDelivery } from './delivery';
 
 const statusesOf = (replies: { status: number }[]) => replies.map(({ status }) => status).sort();
@@ -159,10 +161,22 @@ it('says what is missing when it has no way to send a code', async () => {
   expect(reply).toEqual({ status: 503, json: { message: expect.stringContaining('SMTP_URL') } });
 });
 
-it('insists on TLS to a mail server on another machine', () => {
-  expect(
-    chooseDelivery({ SMTP_URL: 'smtp://mail.example:587', SMTP_FROM: 'a@b.example' }, true),
-  ).toEqual({ smtpUrl: 'smtp://mail.example:587?requireTLS=true', from: 'a@b.example' });
+it('sends no code to a mail server on another machine that offers no TLS', async () => {
+  const mail = await startMailSink();
+  const logged = vi.spyOn(console, 'error').mockImplementation(() => {});
+  onTestFinished(() => logged.mockRestore());
+  onTestFinished(mail.stop);
+  const env = { SMTP_URL: mail.url.replace('127.0.0.1', 'mail.example'), SMTP_FROM: 'a@b.example' };
+  const { smtpUrl, from } = chooseDelivery(env, true) as { smtpUrl: string; from: string };
+  expect(from).toBe('a@b.example');
+
+  // The settings chosen for another machine, aimed back at the sink.
+  const courier = createCourier({ smtpUrl: smtpUrl.replace('mail.example', '127.0.0.1'), from });
+  courier.send('member@example.com', '123456');
+  const [complaint] = await vi.waitUntil(() => logged.mock.calls[0], 30_000);
+  expect(complaint).toContain('STARTTLS');
+  expect(complaint).not.toContain('123456');
+  expect(mail.messages).toEqual([]);
 });
 
 it.each(['mail.example', 'https://user:secret@mail.example', 'smtp://'])(
