@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ScreenStack } from '@/components/ui/ScreenStack';
 import '@/locales/i18n';
 import { fontFiles } from '@/theme/fontFiles';
-import { IdentityEffects } from './IdentityEffects';
+import { AppEffects } from './AppEffects';
 import { Providers } from './Providers';
 import { QUERY_DEFAULTS } from './queryDefaults';
 
@@ -28,7 +28,7 @@ export function RootLayout(): ReactElement | null {
     <Providers queryClient={queryClient}>
       <StatusBar style="dark" />
       <ScreenStack />
-      <IdentityEffects />
+      <AppEffects />
     </Providers>
   );
 }

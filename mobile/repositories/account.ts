@@ -4,6 +4,8 @@ import { changeIdentity, currentOwner, isSameOwner, ownerOf } from '@/stores/ide
 import { callServer } from './api';
 import { failedAs } from './callFailure';
 import { readCredentials, type Credentials } from './credentials';
+import { diagnosticRuns } from './diagnosticRuns';
+import { sessionStore } from './sessions';
 import { readStatusMoves } from './statusMoves';
 import { forgetPlan } from './workPlan';
 
@@ -45,5 +47,10 @@ export async function signOut(): Promise<{ revoked: boolean }> {
 /** How much of the member's work their server still lacks. */
 export async function countUnsent(): Promise<number> {
   const owner = await currentOwner();
-  return owner ? (await readStatusMoves(owner)).waiting.length : 0;
+  if (owner === null) return 0;
+  const { waiting } = await readStatusMoves(owner);
+  const { sessions } = await sessionStore.list(owner);
+  const { entries: runs } = await diagnosticRuns.list(owner);
+  const inSessions = sessions.reduce((sum, { unsentCount }) => sum + unsentCount, 0);
+  return waiting.length + inSessions + runs.filter(({ unsynced }) => unsynced).length;
 }

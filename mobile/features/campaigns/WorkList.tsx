@@ -55,7 +55,7 @@ export function WorkList({ rows, children }: PropsWithChildren<{ rows: WorkRow[]
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={({ item }) => <Row item={item} />}
-      ListHeaderComponent={<View className="gap-gap pb-1">{children}</View>}
+      ListHeaderComponent={<View className="gap-gap pb-2">{children}</View>}
     />
   );
 }

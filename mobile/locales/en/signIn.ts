@@ -55,7 +55,7 @@ export default {
     unsent_other:
       '{{count}} items have not been sent. They stay on this device until you sign in again.',
     unsentUnknown: 'Whether everything has been sent could not be checked.',
-    recording: 'A drive test is recording. Stop it before you sign out.',
+    recording: 'A drive test is open. Stop it before you sign out.',
     notRevoked:
       'Signed out on this device. The server could not be told, so the sign-in ends there when it expires.',
   },

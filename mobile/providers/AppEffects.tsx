@@ -2,6 +2,7 @@ import type { Owner } from '@gaugelark/core/storage/layout';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useSegments } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { useRecovery } from '@/features/drive/queries';
 import { isSameOwner, useIdentity, useIdentityState, useOwner } from '@/stores/identity';
 
 /** What one user's screens have read must not be shown to the next. */
@@ -36,7 +37,9 @@ function useSignInAfterExpiry(): void {
   }, [expired, idle, screen]);
 }
 
-export function IdentityEffects(): null {
+/** What runs for as long as the app does, whichever screen is showing. */
+export function AppEffects(): null {
+  useRecovery();
   useForgetOnOwnerChange();
   useSignInAfterExpiry();
   return null;

@@ -1,0 +1,230 @@
+import { DEFAULT_SEQUENCE } from '@gaugelark/core/drive/presets';
+import { moveRefusal } from '@gaugelark/core/enterprise/statusRules';
+import type { WorkOrder } from '@gaugelark/core/records/workOrder';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { fetch } from 'expo/fetch';
+import { ScreenStack } from '@/components/ui/ScreenStack';
+import { AccountSection } from '@/features/settings/AccountSection';
+import { EnterpriseLayout } from '@/features/signIn/EnterpriseLayout';
+import { SignInScreen } from '@/features/signIn/SignInScreen';
+import { WorkOrderScreen } from '@/features/workOrders/WorkOrderScreen';
+import { AppEffects } from '@/providers/AppEffects';
+import { callApi } from '@/repositories/api';
+import { beginSession, endSession, listSessions } from '@/repositories/sessions';
+import { readStatusMoves } from '@/repositories/statusMoves';
+import { fetchPlan, readPlan } from '@/repositories/workPlan';
+import { setNetwork } from '@/testing/fakeNetwork';
+import { secrets } from '@/testing/fakeSecureStore';
+import { signInAs } from '@/testing/identity';
+import { createWrapper } from '@/testing/render';
+import { CampaignsScreen } from './CampaignsScreen';
+import { NewCampaignScreen } from './NewCampaignScreen';
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+
+const ENGINEER = {
+  userId: 'engineer',
+  orgId: 'org',
+  role: 'engineer',
+  email: 'engineer@org.example',
+} as const;
+const CAMPAIGN = {
+  id: 'c',
+  orgId: 'org',
+  name: 'Survey',
+  description: '',
+  startDate: '2030-01-01',
+  endDate: '2030-02-01',
+  sequenceId: DEFAULT_SEQUENCE.id,
+  createdBy: 'manager',
+  sequence: DEFAULT_SEQUENCE,
+};
+
+let order: WorkOrder;
+let condition: 'up' | 'down' | 'expired';
+let received: { call: string; body: any }[];
+
+function answer(call: string, body: any): [number, unknown] {
+  if (call === 'POST /auth/otp/request') return [200, { delivery: 'email' }];
+  if (call === 'POST /auth/otp/verify') {
+    if (body.code !== '123456') return [400, { message: 'That code is wrong' }];
+    condition = 'up';
+    return [200, { token: 'fresh', member: ENGINEER, orgName: 'Example Mobile' }];
+  }
+  if (condition === 'expired') return [401, { message: 'Sign in' }];
+  if (call === 'GET /campaigns') return [200, [CAMPAIGN]];
+  if (call === 'GET /work-orders') return [200, [order]];
+  if (call !== 'PATCH /work-orders/o/status') return [403, { message: 'Not allowed here' }];
+  const refusal = moveRefusal(order, body.status, ENGINEER);
+  return refusal ? [refusal.status, refusal] : [200, Object.assign(order, body)];
+}
+
+beforeEach(() => {
+  condition = 'up';
+  received = [];
+  order = {
+    id: 'o',
+    campaignId: 'c',
+    title: 'Mall',
+    siteName: 'Level 2',
+    type: 'inbuilding',
+    assigneeId: ENGINEER.userId,
+    assigneeEmail: ENGINEER.email,
+    status: 'open',
+    floorPlanUri: null,
+    dueDate: '2030-01-15',
+  };
+  jest.mocked(fetch).mockImplementation(async (url, init) => {
+    if (condition === 'down') throw new Error('Network request failed');
+    const call = `${init?.method} ${String(url).replace('https://org.example', '')}`;
+    const body = init?.body && JSON.parse(init.body as string);
+    received.push({ call, body });
+    const [status, json] = answer(call, body);
+    return { status, headers: new Map(), text: async () => JSON.stringify(json) } as never;
+  });
+});
+
+function open(initialUrl: string) {
+  const routes = {
+    _layout: () => (
+      <>
+        <ScreenStack />
+        <AppEffects />
+      </>
+    ),
+    '(consumer)/index': () => null,
+    '(consumer)/settings': AccountSection,
+    '(consumer)/sign-in': SignInScreen,
+    '(field)/in-building': () => null,
+    '(enterprise)/_layout': EnterpriseLayout,
+    '(enterprise)/campaigns/index': CampaignsScreen,
+    '(enterprise)/campaigns/new': NewCampaignScreen,
+    '(enterprise)/work-orders/[id]': WorkOrderScreen,
+  };
+  return renderRouter(routes, { initialUrl, wrapper: createWrapper() });
+}
+
+async function press(name: string | RegExp) {
+  const control = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(control));
+}
+const confirm = () => act(async () => fireEvent.press(screen.getByTestId('dialog-confirm')));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const sent = (call: string) => received.filter((one) => one.call === call).map(({ body }) => body);
+
+async function setOnline(online: boolean) {
+  condition = online ? 'up' : 'down';
+  await act(async () => setNetwork(online ? 'WIFI' : 'NONE'));
+}
+
+it('takes an order offline to its test, and sends the moves in order after a restart', async () => {
+  await fetchPlan(await signInAs());
+  await setOnline(false);
+  const first = open('/campaigns');
+  expect(await screen.findByTestId('last-copy')).toHaveTextContent(/No connection/);
+  await press(/^Mall/);
+  await press('Accept');
+  await press('Start');
+  await waitFor(() => expect(first.getPathnameWithParams()).toBe('/in-building?workOrderId=o'));
+  first.unmount();
+
+  open('/campaigns');
+  await screen.findByRole('button', { name: /In progress, Pending$/ });
+  await setOnline(true);
+  await screen.findByRole('button', { name: /In progress$/ });
+  expect(sent('PATCH /work-orders/o/status')).toEqual([
+    { status: 'accepted' },
+    { status: 'in_progress' },
+  ]);
+});
+
+it('reports a waiting move that is refused, and keeps the measurements', async () => {
+  await fetchPlan(await signInAs());
+  await endSession(await beginSession({ kind: 'inbuilding', workOrderId: 'o' }));
+  await setOnline(false);
+  open('/work-orders/o');
+  await press('Accept');
+  await screen.findByText('Pending');
+  order.status = 'cancelled';
+  await setOnline(true);
+
+  expect(await screen.findByTestId('refused-moves')).toHaveTextContent(/is cancelled/);
+  await screen.findByText('Cancelled');
+  expect((await act(listSessions)).sessions).toHaveLength(1);
+});
+
+it("shows a 409's message and queues nothing", async () => {
+  const owner = await signInAs();
+  open('/work-orders/o');
+  await screen.findByText('Open');
+  order.status = 'cancelled';
+  await press('Accept');
+  expect(await screen.findByTestId('call-failure')).toHaveTextContent(/cannot become accepted/);
+  expect(await readStatusMoves(owner)).toMatchObject({ waiting: [], refused: [] });
+});
+
+it('holds sign-in back until a test is left, then returns to the order', async () => {
+  await signInAs();
+  const app = open('/work-orders/o');
+  await press('Accept');
+  await press('Start');
+  await waitFor(() => expect(app.getPathname()).toBe('/in-building'));
+  condition = 'expired';
+  await act(() => callApi('whoAmI', {}).catch(() => undefined));
+  expect(app.getPathname()).toBe('/in-building');
+
+  act(() => router.back());
+  await press('Send code');
+  await type('Code', '000000');
+  await press('Sign in');
+  await screen.findByText('That code is wrong');
+  await type('Code', '123 456');
+  await press('Sign in');
+  await waitFor(() => expect(app.getPathname()).toBe('/work-orders/o'));
+});
+
+it('names each fault in a campaign, and sends what was meant', async () => {
+  await signInAs({ role: 'manager' });
+  open('/campaigns/new');
+  await type('Start date', '2 Feb 2030');
+  await type('End date', '1 Feb 2030');
+  await type('Host', 'bad host!');
+  await press('Create campaign');
+  await screen.findByText('Name must not be empty.');
+  await screen.findByText('Host must be a host name or IP address.');
+
+  await type('Name', ' Tunnels ');
+  await type('Host', 'HTTPS://Example.org/page');
+  await press('Create campaign');
+  await screen.findByText('End date must not be before the start date.');
+
+  await type('End date', '28.2.2030');
+  await press('Create campaign');
+  await screen.findByText('Not allowed here');
+  expect(sent('POST /campaigns')).toMatchObject([
+    {
+      name: 'Tunnels',
+      endDate: '2030-02-28',
+      sequence: { steps: [{ target: 'example.org' }, { target: null }] },
+    },
+  ]);
+});
+
+it('warns of unsent work, and signs out offline leaving nothing to see', async () => {
+  const owner = await signInAs();
+  await fetchPlan(owner);
+  await endSession(await beginSession({ kind: 'inbuilding', workOrderId: 'o' }));
+  await setOnline(false);
+  open('/settings');
+  await press('Sign out');
+  await screen.findByText(/1 item has not been sent/);
+  await confirm();
+
+  await screen.findByText(/The server could not be told/);
+  expect(secrets.size).toBe(0);
+  expect(await readPlan(owner)).toBeNull();
+  expect((await act(listSessions)).sessions).toEqual([]);
+});
