@@ -59,6 +59,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `create index work_orders_by_assignee on work_orders (org_id, assignee_id)`,
     `create index work_orders_by_campaign on work_orders (campaign_id)`,
 
+    // The rarest column leads each index. Where org_id led, PostgreSQL without fresh statistics
+    // read all of an organisation's samples for every batch.
     `create table records (
       org_id text not null,
       kind text not null,
@@ -68,8 +70,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       parent_id text,
       at_ms double precision not null,
       json text,
-      primary key (org_id, kind, id))`,
-    `create index records_by_parent on records (org_id, kind, parent_id, at_ms, id, user_id)`,
+      primary key (id, kind, org_id))`,
+    `create index records_by_parent on records (parent_id, kind, org_id, at_ms, id, user_id)`,
     `create index sessions_by_time on records (org_id, kind, at_ms, id) where kind = 'session'`,
 
     `create table feedback_facts (
