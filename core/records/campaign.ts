@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { canonicalHost } from '../address/serverAddress';
-import { testOptionsSchema } from '../speedtest/options';
 import { idSchema } from './fields';
 import { MAX_SEQUENCE_STEPS, sequenceStepSchema, testSequenceSchema } from './testSequence';
 import { daySchema, nameSchema } from './typedFields';
@@ -27,20 +26,11 @@ export type Campaign = z.infer<typeof campaignSchema>;
 export const plannedCampaignSchema = campaignSchema.extend({ sequence: testSequenceSchema });
 export type PlannedCampaign = z.infer<typeof plannedCampaignSchema>;
 
-/** A step that a phone can really run. */
-export const stepDraftSchema = sequenceStepSchema
-  .refine(({ type, target }) => type !== 'dns' || target !== null, {
-    path: ['target'],
-    error: 'is needed for a DNS step',
-  })
-  .refine(({ target }) => target === null || canonicalHost(target) !== null, {
-    path: ['target'],
-    error: 'must be a host name or IP address',
-  })
-  .refine(
-    ({ type, durationS }) => type !== 'speed' || testOptionsSchema.safeParse({ durationS }).success,
-    { path: ['durationS'], error: 'must be 5 to 30 seconds for a speed step' },
-  );
+/** A step whose target, if it has one, is a host. */
+export const stepDraftSchema = sequenceStepSchema.refine(
+  ({ target }) => target === null || canonicalHost(target) !== null,
+  { path: ['target'], error: 'must be a host name or IP address' },
+);
 
 export const campaignDraftSchema = campaignSchema
   .pick({ name: true, description: true, startDate: true, endDate: true })

@@ -39,9 +39,9 @@ describeBackend((backend) => {
       [{ description: 'a\0' }, 'description: must not contain'],
       [{ endDate: '2030-02-01' }, 'endDate: must not be before'],
       [{ startDate: '2030-02-30' }, 'startDate: must be a date'],
-      [withStep({ type: 'dns', durationS: 5, target: null }), 'target: is needed'],
+      [withStep({ type: 'dns', durationS: 5, target: null }), 'needs a host'],
       [withStep({ type: 'ping', durationS: 5, target: 'bad host!' }), 'target: must be a host'],
-      [withStep({ type: 'speed', durationS: 31, target: null }), 'durationS: must be 5 to 30'],
+      [withStep({ type: 'speed', durationS: 31, target: null }), '5 to 30 seconds'],
     ])('refuses %j by naming the cause', async (changes, message) => {
       const { manager } = await backend.newOrganisation();
       const body = { ...campaignDraft(), ...changes };
