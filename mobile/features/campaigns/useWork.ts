@@ -55,8 +55,11 @@ export function useWork(): WorkQuery {
   const reread = local.refetch;
   useEffect(() => watchWorkChanges(() => void reread()), [reread]);
   useEffect(() => {
-    const queryKey = queryKeys.workRefresh(owner, expired);
-    return watchConnectivity(() => void client.invalidateQueries({ queryKey }));
+    const filter = { queryKey: queryKeys.workRefresh(owner, expired) };
+    // A first attempt that is failing on the old link would otherwise stand in for the new one.
+    return watchConnectivity(
+      () => void client.cancelQueries(filter).then(() => client.invalidateQueries(filter)),
+    );
   }, [client, owner, expired]);
 
   // A query that has never succeeded drops its error while it tries again, which would flicker.
