@@ -13,6 +13,7 @@ import {
   METHOD_VERSION,
   PAYLOAD_SHARE,
 } from './plan';
+import { pilotIsSlow } from './pilot';
 import type { EnginePlatform } from './platform';
 import { drain, openConnections, sampleRoundTrips } from './probes';
 import type { Direction } from './progress';
@@ -26,6 +27,9 @@ import { UploadChannel } from './upload';
 
 /** Connections kept free of transfers: one for probes, and in an upload one for the timeline. */
 const RESERVED_CONNECTIONS = { download: 1, upload: 2 };
+
+/** A download below this suggests an uplink too slow for several streams. */
+const SLOW_UPLINK_BELOW_MBPS = 2;
 
 export interface TestContext {
   platform: EnginePlatform;
@@ -65,12 +69,14 @@ export async function measure(
     direction: Direction,
     channel: Channel,
     budget: number,
+    seemsSlow: boolean,
   ): Promise<TransferSamples> => {
     const plan = {
       direction,
       roundTripMs: latencyMs,
       durationS: options.durationS,
       streams: streamsFor(context, direction),
+      seemsSlow: seemsSlow && options.streams === null,
       requestBytes: requestBytesFor(direction),
       exactSize: options.requestBytes !== null,
       budgetBytes: budget,
@@ -80,7 +86,9 @@ export async function measure(
 
   reporter.enter('download', latency);
   const downChannel = new DownloadChannel(endpoint);
-  const down = await transfer(scope, 'download', downChannel, budgetBytes * DOWNLOAD_LIMIT_SHARE);
+  const slow = await pilotIsSlow(endpoint, scope, latencyMs);
+  const downBudget = budgetBytes * DOWNLOAD_LIMIT_SHARE;
+  const down = await transfer(scope, 'download', downChannel, downBudget, slow);
   const downloadMbps = tidy(measuredMbps(down.trace, down.span));
   const download = transferDetail(down);
   const downBytes = down.trace.totalBytes;
@@ -96,7 +104,13 @@ export async function measure(
       throw failedWith(error, 'unreachable') ? new SpeedTestError('dropped', error) : error;
     });
     await Promise.all([channel.follow(own), drain(endpoint, own, latencyMs)]);
-    return transfer(own, 'upload', channel, budgetBytes - downBytes);
+    return transfer(
+      own,
+      'upload',
+      channel,
+      budgetBytes - downBytes,
+      downloadMbps < SLOW_UPLINK_BELOW_MBPS,
+    );
   });
 
   return {

@@ -18,6 +18,12 @@ export const CONNECT_TIMEOUT_MS = 8000;
  */
 export const AUTO_STREAMS = 4;
 
+/** Below this rate, several streams overflow the link's queue and spend it on repeats. */
+export const ONE_STREAM_BELOW_MBPS = 0.8;
+
+/** Up to this round trip, TCP reaches any mobile rate within the warm-up second. */
+export const SHORT_ROUND_TRIP_MS = 80;
+
 /** The size of one request: about a second of one stream's share of a fast link. */
 export const AUTO_REQUEST_BYTES = { download: 32_000_000, upload: 16_000_000 } as const;
 

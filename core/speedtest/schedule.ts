@@ -1,6 +1,6 @@
 import { mean } from '../statistics';
 import { OPTION_RANGES } from './options';
-import { WARM_UP_MS } from './plan';
+import { SHORT_ROUND_TRIP_MS, WARM_UP_MS } from './plan';
 import { mbpsBetween, stepMbps, type Span } from './throughput';
 import type { Trace } from './trace';
 
@@ -14,9 +14,6 @@ const STEP_MS = 500;
 
 /** Steady means that the standard error of the steps' mean is below this share of it. */
 const STEADY_ERROR = 0.01;
-
-/** Up to this round trip, TCP reaches any mobile rate within the warm-up second. */
-const SHORT_ROUND_TRIP_MS = 80;
 
 /** Slow start doubles each round trip, so growth below this over two of them is a plateau. */
 const PLATEAU_GROWTH = 1.5;

@@ -1,5 +1,7 @@
 import type { Channel, RequestTiming } from './channel';
 import { failedWith } from './failure';
+import { toMbps } from './formulas';
+import { ONE_STREAM_BELOW_MBPS } from './plan';
 import type { Scope } from './scope';
 
 /** Dropped streams are reopened this often in all. More drops mean that the connection is gone. */
@@ -8,8 +10,13 @@ const MAX_REOPENS = 2;
 /** Under a data limit each stream's share is split this often, so little of it goes unused. */
 const REQUESTS_PER_SHARE = 3;
 
+/** The first TLS record shows no rate, since the clock starts when it is whole. */
+const FIRST_RECORD_BYTES = 16_384;
+
 export interface StreamPlan {
   streams: number;
+  /** Whether the link seems slow, so that one stream runs until it proves otherwise. */
+  seemsSlow: boolean;
   requestBytes: number;
   /** Whether the user chose the size, so that even the first requests must have it. */
   exactSize: boolean;
@@ -23,6 +30,7 @@ export class StreamPool {
   exhaustedAtMs: number | null = null;
   private remainingBytes: number;
   private reopensLeft: number;
+  private started = 0;
 
   constructor(
     private readonly channel: Channel,
@@ -32,8 +40,14 @@ export class StreamPool {
     this.reopensLeft = Math.min(MAX_REOPENS, plan.streams - 1);
   }
 
-  start(scope: Scope): void {
-    for (let stream = 0; stream < this.plan.streams; stream++) scope.spawn(this.run(scope, stream));
+  /** Starts the streams that are due. Late starters share the link badly, so mostly that is all. */
+  fill(scope: Scope): void {
+    const { trace, nowMs } = this.channel;
+    const fast =
+      nowMs !== null &&
+      toMbps(trace.totalBytes - FIRST_RECORD_BYTES, nowMs) > ONE_STREAM_BELOW_MBPS;
+    const due = this.plan.seemsSlow && !fast ? 1 : this.plan.streams;
+    while (this.started < due) scope.spawn(this.run(scope, this.started++));
   }
 
   private async run(scope: Scope, stream: number): Promise<void> {

@@ -99,8 +99,8 @@ export function runTransfer(
   }
 
   return parent.run(async (scope) => {
-    pool.start(scope);
     for (;;) {
+      pool.fill(scope);
       await scope.sleep(TICK_MS);
       thread.tick(TICK_MS);
       checkFlow();
