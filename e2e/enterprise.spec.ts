@@ -172,3 +172,27 @@ test('a 401 leads to sign-in and back to the form, with what was typed', async (
   await button(page, 'Create campaign').click();
   await expect(page.getByRole('heading', { name: 'Tunnels' })).toBeVisible();
 });
+
+test('signing out ends the token and leaves nothing for the next user', async ({
+  page,
+  server,
+}) => {
+  const org = await createOrganisation(server);
+  await org.addMember();
+  await org.addOrder({ title: 'Confidential site' });
+  await signIn(page, server, MANAGER_EMAIL);
+  await expect(shown(page, 'Confidential site')).toBeVisible();
+  const { call } = apiClient(server.url, await storedToken(page));
+
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await confirm(page);
+  await expect(shown(page, 'Not signed in')).toBeVisible();
+  await expect.poll(() => call('whoAmI', {}).catch(() => 'refused')).toBe('refused');
+  expect(await storedToken(page)).toBeUndefined();
+
+  await button(page, 'Sign in').click();
+  await enterEmailAndCode(page, server, ENGINEER_EMAIL);
+  await expect(shown(page, 'Nothing to do yet')).toBeVisible();
+  await expect(page.getByText('Confidential site')).toHaveCount(0);
+});

@@ -69,7 +69,7 @@ beforeEach(() => {
     campaignId: 'c',
     title: 'Mall',
     siteName: 'Level 2',
-    type: 'inbuilding',
+    type: 'drive',
     assigneeId: ENGINEER.userId,
     assigneeEmail: ENGINEER.email,
     status: 'open',
@@ -97,7 +97,7 @@ function open(initialUrl: string) {
     '(consumer)/index': () => null,
     '(consumer)/settings': AccountSection,
     '(consumer)/sign-in': SignInScreen,
-    '(field)/in-building': () => null,
+    '(field)/drive': () => null,
     '(enterprise)/_layout': EnterpriseLayout,
     '(enterprise)/campaigns/index': CampaignsScreen,
     '(enterprise)/campaigns/new': NewCampaignScreen,
@@ -128,7 +128,7 @@ it('takes an order offline to its test, and sends the moves in order after a res
   await press(/^Mall/);
   await press('Accept');
   await press('Start');
-  await waitFor(() => expect(first.getPathnameWithParams()).toBe('/in-building?workOrderId=o'));
+  await waitFor(() => expect(first.getPathnameWithParams()).toBe('/drive?workOrderId=o'));
   first.unmount();
 
   open('/campaigns');
@@ -141,9 +141,20 @@ it('takes an order offline to its test, and sends the moves in order after a res
   ]);
 });
 
+it('moves an in-building order along without opening a test', async () => {
+  order.type = 'inbuilding';
+  await signInAs();
+  const app = open('/work-orders/o');
+  await press('Accept');
+  await press('Start');
+  await screen.findByRole('button', { name: 'Complete' });
+  expect(app.getPathname()).toBe('/work-orders/o');
+  expect(screen.queryByRole('button', { name: /^Open the/ })).toBeNull();
+});
+
 it('reports a waiting move that is refused, and keeps the measurements', async () => {
   await fetchPlan(await signInAs());
-  await endSession(await beginSession({ kind: 'inbuilding', workOrderId: 'o' }));
+  await endSession(await beginSession({ kind: 'drive', workOrderId: 'o' }));
   await setOnline(false);
   open('/work-orders/o');
   await press('Accept');
@@ -171,10 +182,10 @@ it('holds sign-in back until a test is left, then returns to the order', async (
   const app = open('/work-orders/o');
   await press('Accept');
   await press('Start');
-  await waitFor(() => expect(app.getPathname()).toBe('/in-building'));
+  await waitFor(() => expect(app.getPathname()).toBe('/drive'));
   condition = 'expired';
   await act(() => callApi('whoAmI', {}).catch(() => undefined));
-  expect(app.getPathname()).toBe('/in-building');
+  expect(app.getPathname()).toBe('/drive');
 
   act(() => router.back());
   await press('Send code');
@@ -216,11 +227,11 @@ it('names each fault in a campaign, and sends what was meant', async () => {
 it('warns of unsent work, and signs out offline leaving nothing to see', async () => {
   const owner = await signInAs();
   await fetchPlan(owner);
-  await endSession(await beginSession({ kind: 'inbuilding', workOrderId: 'o' }));
+  await endSession(await beginSession({ kind: 'drive', workOrderId: 'o' }));
   await setOnline(false);
   open('/settings');
   await press('Sign out');
-  await screen.findByText(/1 item has not been sent/);
+  await screen.findByText(/1 item exists only on this device/);
   await confirm();
 
   await screen.findByText(/The server could not be told/);

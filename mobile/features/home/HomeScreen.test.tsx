@@ -13,6 +13,9 @@ const openHome = () =>
   renderScreens({
     index: HomeScreen,
     history: Elsewhere,
+    drive: Elsewhere,
+    'ip-tools': Elsewhere,
+    campaigns: Elsewhere,
     settings: Elsewhere,
     'speed-test': Elsewhere,
     'results/[id]': Elsewhere,
@@ -24,6 +27,9 @@ beforeEach(() => void installFakeProbe());
 it.each([
   ['Start Test', '/speed-test?start=1'],
   ['History', '/history'],
+  ['Network Test', '/drive?start=1'],
+  ['IP Tools', '/ip-tools'],
+  ['Enterprise', '/campaigns'],
   ['Settings', '/settings'],
 ])('%s leads to %s', async (name, path) => {
   const app = openHome();

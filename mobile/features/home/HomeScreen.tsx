@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { DriveBanner } from '@/features/drive/DriveBanner';
+import { EnterprisePill } from './EnterprisePill';
 import { LastResult } from './LastResult';
 import { NetworkCard } from './NetworkCard';
 import { StartTestButton } from './StartTestButton';
@@ -16,14 +18,18 @@ export function HomeScreen(): ReactElement {
       root
       title={t('common:appName')}
       actions={
-        <IconButton
-          icon={Settings}
-          label={t('settings')}
-          onPress={() => router.navigate('/settings')}
-        />
+        <>
+          <EnterprisePill />
+          <IconButton
+            icon={Settings}
+            label={t('settings')}
+            onPress={() => router.navigate('/settings')}
+          />
+        </>
       }
       footer={<StartTestButton />}
     >
+      <DriveBanner />
       <NetworkCard />
       <LastResult />
       <ToolTiles />

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
+import Car from 'lucide-react-native/icons/car';
 import Clock from 'lucide-react-native/icons/clock';
+import Terminal from 'lucide-react-native/icons/terminal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -16,7 +18,11 @@ interface Tool {
   href: string;
 }
 
-const TOOLS: Tool[] = [{ name: 'history', icon: Clock, href: '/history' }];
+const TOOLS: Tool[] = [
+  { name: 'history', icon: Clock, href: '/history' },
+  { name: 'networkTest', icon: Car, href: '/drive?start=1' },
+  { name: 'ipTools', icon: Terminal, href: '/ip-tools' },
+];
 
 /** Room for the icon and the longest word. With less, tiles take a row each. */
 const TILE_WIDTH = 160;

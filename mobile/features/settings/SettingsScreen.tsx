@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { refreshPreferences, usePreferencesState } from '@/stores/preferences';
+import { AccountSection } from './AccountSection';
 import { ChangeFailure } from './ChangeFailure';
 import { DataLimitSection } from './DataLimitSection';
 import { LocationSection } from './LocationSection';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
           <UnitsSection />
           <LocationSection />
           <StreetMapsSection />
+          <AccountSection />
         </>
       )}
     </Screen>

@@ -1,5 +1,6 @@
 export default {
   settings: 'Settings',
+  enterprise: 'Enterprise',
   network: {
     connected: 'Connected',
     unknown: 'Network',
@@ -17,5 +18,7 @@ export default {
   tools: {
     title: 'Tools',
     history: 'History',
+    networkTest: 'Network Test',
+    ipTools: 'IP Tools',
   },
 } as const;

@@ -23,7 +23,7 @@ export default {
   },
   expired: {
     title: 'Your sign-in has expired',
-    message: 'Your work is safe on this device, and is sent once you sign in again.',
+    message: 'Your work is safe on this device. Sign in again to update your work orders.',
     action: 'Sign in again',
   },
   calls: {
@@ -37,8 +37,7 @@ export default {
   },
   destination: {
     device: 'This stays on this device.',
-    organisation: 'This is saved here and sent to {{organisation}} as {{email}}.',
-    waiting: 'This is saved here, and sent to {{organisation}} once {{email}} signs in again.',
+    member: 'This stays on this device, under {{email}}.',
   },
   account: {
     title: 'Account',
@@ -51,10 +50,9 @@ export default {
     question: 'Sign out?',
     effect:
       'Your campaigns and work orders leave this device. Your records stay, hidden until you sign in again.',
-    unsent_one: '1 item has not been sent. It stays on this device until you sign in again.',
-    unsent_other:
-      '{{count}} items have not been sent. They stay on this device until you sign in again.',
-    unsentUnknown: 'Whether everything has been sent could not be checked.',
+    unsent_one: '1 item exists only on this device, and stays here.',
+    unsent_other: '{{count}} items exist only on this device, and stay here.',
+    unsentUnknown: 'The items on this device could not be counted.',
     recording: 'A drive test is open. Stop it before you sign out.',
     notRevoked:
       'Signed out on this device. The server could not be told, so the sign-in ends there when it expires.',

@@ -19,7 +19,7 @@ export default {
   pendingHint: 'This status is saved here, and is sent when the server can be reached.',
   accept: 'Accept',
   start: 'Start',
-  openTest: { drive: 'Open the drive test', inbuilding: 'Open the in-building test' },
+  openDrive: 'Open the drive test',
   manage: 'Manage',
   assignTo: 'Assign to',
   assigned: 'Assignee changed',
@@ -28,7 +28,7 @@ export default {
     completed: {
       action: 'Complete',
       title: 'Complete this work order?',
-      message: 'It cannot be reopened. Measurements that are still waiting are sent as usual.',
+      message: 'It cannot be reopened. Its measurements stay on this device.',
       keep: 'Not yet',
     },
     cancelled: {
