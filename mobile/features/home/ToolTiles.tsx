@@ -38,7 +38,7 @@ export function ToolTiles(): ReactElement {
           <Card
             key={name}
             frameStyle={{ flexGrow: 1, flexShrink: 1, flexBasis: TILE_WIDTH * fontScale }}
-            className="flex-row items-center gap-2.5 pr-1"
+            className="flex-row items-center gap-2.5 pr-2.5"
             onPress={() => router.navigate(href)}
           >
             <IconTile icon={icon} />
