@@ -90,7 +90,9 @@ test('a choice that cannot be stored is reported, and Retry stores it', async ({
   await page.goto('/settings');
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = () => {
+    IDBObjectStore.prototype.put = function (value, key) {
+      // The app's start-up may still be writing other keys.
+      if (key !== 'documents/preferences') return put.call(this, value, key);
       IDBObjectStore.prototype.put = put;
       throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
     };
