@@ -20,3 +20,18 @@ export interface Progress {
   downloadMbps: number | null;
   uploadMbps: number | null;
 }
+
+/** A test before anything is known. */
+export const STARTING: Progress = {
+  phase: 'connecting',
+  server: null,
+  fraction: 0,
+  liveMbps: null,
+  curves: { download: null, upload: null },
+  bytesUsed: 0,
+  latencyMs: null,
+  jitterMs: null,
+  lossPct: null,
+  downloadMbps: null,
+  uploadMbps: null,
+};

@@ -1,6 +1,6 @@
 import type { Clock } from '../clock';
 import { WARM_UP_MS } from './plan';
-import type { Direction, Phase, Progress } from './progress';
+import { STARTING, type Direction, type Phase, type Progress } from './progress';
 import { curveOf, mbpsBetween } from './throughput';
 import type { TransferState } from './transfer';
 
@@ -14,19 +14,7 @@ const MAX_LAG_MS = 700;
 
 /** Keeps the snapshot of a running test, and hands it out about ten times a second. */
 export class Reporter {
-  snapshot: Progress = {
-    phase: 'connecting',
-    server: null,
-    fraction: 0,
-    liveMbps: null,
-    curves: { download: null, upload: null },
-    bytesUsed: 0,
-    latencyMs: null,
-    jitterMs: null,
-    lossPct: null,
-    downloadMbps: null,
-    uploadMbps: null,
-  };
+  snapshot: Progress = STARTING;
   private dueAtMs = -Infinity;
   private earlierBytes = 0;
 

@@ -1,4 +1,4 @@
-import type { Progress } from '@gaugelark/core/speedtest/progress';
+import { STARTING, type Progress } from '@gaugelark/core/speedtest/progress';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { asFigure, LatencyFigures } from '@/features/results/ResultFigures';
 import { useFormat } from '@/features/units/useFormat';
-import { STARTING, type LiveProgress } from './liveProgress';
+import type { LiveProgress } from './liveProgress';
 
 interface LiveProps {
   live: LiveProgress;

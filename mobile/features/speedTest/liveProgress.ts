@@ -7,20 +7,6 @@ export type LiveProgress = StoreApi<Progress | null>;
 export const STEPS = ['latency', 'download', 'upload'] as const;
 export type Step = 'latency' | Direction;
 
-export const STARTING: Progress = {
-  phase: 'connecting',
-  server: null,
-  fraction: 0,
-  liveMbps: null,
-  curves: { download: null, upload: null },
-  bytesUsed: 0,
-  latencyMs: null,
-  jitterMs: null,
-  lossPct: null,
-  downloadMbps: null,
-  uploadMbps: null,
-};
-
 /** Connecting is shown as part of the latency step, so that nothing changes as the probes begin. */
 export function stepOf(progress: Progress | null): Step | null {
   if (progress === null) return null;

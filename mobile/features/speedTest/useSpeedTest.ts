@@ -1,6 +1,6 @@
 import { systemClock } from '@gaugelark/core/clock';
 import type { TestResult } from '@gaugelark/core/records/testResult';
-import type { Progress } from '@gaugelark/core/speedtest/progress';
+import { STARTING, type Progress } from '@gaugelark/core/speedtest/progress';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { createStore } from 'zustand';
@@ -8,7 +8,7 @@ import { useSaveResult } from '@/features/results/queries';
 import { measureResult } from '@/repositories/speedTests';
 import { failureOf, type TestFailure } from '@/repositories/testFailure';
 import { keepScreenAwake } from '@/services/keepAwake';
-import { STARTING, type LiveProgress } from './liveProgress';
+import type { LiveProgress } from './liveProgress';
 
 /** Cancel appears under the finger that pressed Start, so a press this soon is a double tap. */
 const DOUBLE_TAP_MS = 400;
