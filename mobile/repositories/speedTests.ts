@@ -1,3 +1,4 @@
+import { AUTOMATIC_PLAN, testSettingsOf } from '@gaugelark/core/records/preferences';
 import type { Measurement, TestResult } from '@gaugelark/core/records/testResult';
 import { runSpeedTest } from '@gaugelark/core/speedtest/engine';
 import { SpeedTestError } from '@gaugelark/core/speedtest/failure';
@@ -7,7 +8,7 @@ import type { Progress } from '@gaugelark/core/speedtest/progress';
 import type { SpeedServer } from '@gaugelark/core/speedtest/protocol';
 import { readConnectivity, watchConnectivity, type Connectivity } from '@/services/connectivity';
 import { enginePlatform } from '@/services/enginePlatform';
-import { watchForeground } from '@/services/foreground';
+import { isInForeground, watchForeground } from '@/services/foreground';
 import { newId } from '@/services/ids';
 import { beginLocating } from '@/services/location';
 import { readNetwork } from '@/services/radio';
@@ -22,7 +23,7 @@ export interface TestRequest {
   onProgress?: (progress: Progress) => void;
   /** Laid over the user's data limit. */
   options?: Partial<TestOptions>;
-  serverId?: string;
+  /** A session's test ignores Engineering Mode, so that all engineers' results compare. */
   sessionId?: string;
   workOrderId?: string;
   /** For a caller that keeps the app running in the background, as a drive recording does. */
@@ -60,15 +61,17 @@ async function measureGuarded(request: TestRequest, run: AbortController): Promi
   const stop = (cause: StopCause): void => stopWith(new TestStoppedError(cause));
   const cancel = (): void => stopWith(new SpeedTestError('cancelled'));
   const checkLink = linkChecker(stop);
+  const checkForeground = (inForeground: boolean): void => {
+    if (!inForeground && !request.survivesBackground) stop('background');
+  };
 
   request.signal?.addEventListener('abort', cancel);
   const unwatchLink = watchConnectivity(checkLink);
-  const unwatchForeground = watchForeground((inForeground) => {
-    if (!inForeground && !request.survivesBackground) stop('background');
-  });
+  const unwatchForeground = watchForeground(checkForeground);
   try {
     if (request.signal?.aborted) cancel();
     checkLink(await readConnectivity());
+    checkForeground(isInForeground());
     if (stoppedBy) throw stoppedBy;
     return await measureAndStamp({ ...request, signal: run.signal });
   } catch (error) {
@@ -112,6 +115,9 @@ async function measure({ options, ...request }: TestRequest): Promise<Measuremen
   const preferences = await loadPreferences();
   const homeUrl = serverUrlOf(preferences);
   if (homeUrl === null) throw new TestStoppedError('noServer');
+  const { speedServerId, ...fixed } = request.sessionId
+    ? AUTOMATIC_PLAN
+    : testSettingsOf(preferences);
   let listed: SpeedServer[] | undefined;
   try {
     return await runSpeedTest({
@@ -119,8 +125,8 @@ async function measure({ options, ...request }: TestRequest): Promise<Measuremen
       homeUrl,
       // The list is only a fallback, so trouble with its storage never costs a test.
       knownServers: await readKnownServers(homeUrl).catch(() => undefined),
-      serverId: request.serverId,
-      options: { dataLimitBytes: preferences.dataLimitBytes, ...options },
+      serverId: speedServerId,
+      options: { dataLimitBytes: preferences.dataLimitBytes, ...fixed, ...options },
       signal: request.signal,
       onProgress: request.onProgress,
       onServerList: (servers) => (listed = servers),

@@ -10,3 +10,7 @@ export function watchForeground(listener: (inForeground: boolean) => void): () =
   });
   return () => subscription.remove();
 }
+
+export function isInForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
