@@ -116,7 +116,7 @@ describe('a chunk log', () => {
 
   it('leaves a newer version alone', async () => {
     const { store, log } = await logOf(5);
-    store.values.set('logs/samples/a1/0', '{"version":2,"data":[]}');
+    store.values.set('logs/samples/a1/0', '{"version":3,"data":[]}');
     const before = new Map(store.values);
     await expect(log.append(ID, [sampleAt(5)])).rejects.toMatchObject({ problem: 'newer' });
     expect(store.values).toEqual(before);

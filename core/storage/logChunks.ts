@@ -20,11 +20,12 @@ export class LogChunks<Row> {
 
   constructor(
     private readonly store: KeyValueStore,
-    private readonly kind: Pick<LogKind<unknown, Row>, 'name' | 'version' | 'rowSchema'>,
+    private readonly kind: Omit<LogKind<unknown, Row>, 'toRow' | 'fromRow'>,
     sessionId: string,
   ) {
     this.prefix = `logs/${kind.name}/${sessionId}/`;
-    this.chunkSchema = z.array(kind.rowSchema).max(CHUNK_SIZE);
+    const rowsSchema = z.array(kind.rowSchema).max(CHUNK_SIZE);
+    this.chunkSchema = kind.packing ? z.preprocess(kind.packing.unpack, rowsSchema) : rowsSchema;
   }
 
   async open(): Promise<void> {
@@ -47,7 +48,8 @@ export class LogChunks<Row> {
   async writeChunk(chunk: number, rows: Row[]): Promise<void> {
     // Without a head, the rows of an unfinished first append would later pass for committed.
     if (!this.headIsStored) await this.commit(this.head);
-    await this.store.write(this.keyOf(chunk), encode(this.kind.version, rows));
+    const { version, packing } = this.kind;
+    await this.store.write(this.keyOf(chunk), encode(version, packing?.pack(rows) ?? rows));
   }
 
   async commit(head: LogHead): Promise<void> {

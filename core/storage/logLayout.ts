@@ -9,12 +9,19 @@ const MAX_ROWS = 10_000_000;
 /** A record before it is logged. Its place in the log gives it both ids. */
 export type Unlogged<R> = Omit<R, 'id' | 'sessionId'>;
 
+/** A shorter form of a chunk's rows. What `unpack` gives is checked against the row's schema. */
+export interface Packing<Row> {
+  pack(rows: readonly Row[]): unknown;
+  unpack(chunk: unknown): unknown;
+}
+
 /** One kind of logged record, and the positional row that it is stored as. */
 export interface LogKind<R, Row> {
   name: string;
   /** Raised whenever the row changes, so that older builds leave the data alone. */
   version: number;
   rowSchema: z.ZodType<Row>;
+  packing?: Packing<Row>;
   toRow(record: Unlogged<R>): Row;
   fromRow(row: Row, sessionId: string, position: number): R;
 }

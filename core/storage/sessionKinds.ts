@@ -5,6 +5,7 @@ import { stepRecordSchema, type StepRecord } from '../records/stepRecord';
 import { MAX_NEIGHBOURS } from '../rf/reading';
 import type { RecordKind } from './layout';
 import type { LogKind } from './logLayout';
+import { SAMPLE_PACKING } from './samplePacking';
 
 export const SESSION_KIND: RecordKind<Session, Session> = {
   name: 'sessions',
@@ -28,8 +29,9 @@ const sampleRowSchema = z.tuple([
 
 export const SAMPLE_LOG: LogKind<RfSample, z.infer<typeof sampleRowSchema>> = {
   name: 'samples',
-  version: 1,
+  version: 2,
   rowSchema: sampleRowSchema,
+  packing: SAMPLE_PACKING,
   toRow: (it) => [
     Date.parse(it.ts),
     ...([it.lat, it.lon, it.accuracyM, it.floorX, it.floorY] as const),
