@@ -6,6 +6,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { SessionExport } from '@/features/sessions/SessionExport';
 import { SessionView } from '@/features/sessions/SessionView';
 import { UploadNotice } from '@/features/sessions/UploadNotice';
 import { useFormat } from '@/features/units/useFormat';
@@ -29,7 +30,9 @@ export function DriveSummaryScreen(): ReactElement {
               {drive.lostCount > 0 && (
                 <Notice tone="caution" message={t('summary.lost', { count: drive.lostCount })} />
               )}
-              <SessionView records={drive} results={drive.results} />
+              <SessionView records={drive} results={drive.results}>
+                <SessionExport records={drive} />
+              </SessionView>
             </>
           ) : (
             <EmptyView

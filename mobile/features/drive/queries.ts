@@ -1,3 +1,4 @@
+import type { StepSpeeds } from '@gaugelark/core/sessions/sessionRecords';
 import type { SessionList, StoredSession } from '@gaugelark/core/storage/sessionStore';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
@@ -6,7 +7,6 @@ import { queryKeys } from '@/features/queryKeys';
 import { recoverDrive, type DriveRefusal } from '@/repositories/drives';
 import { readDriveResults } from '@/repositories/driveRig';
 import { listSessions, readSession } from '@/repositories/sessions';
-import type { StepSpeeds } from '@/features/sessions/StepList';
 
 function useRefetchOnReturn<Data>(query: UseQueryResult<Data>): UseQueryResult<Data> {
   const { refetch } = query;

@@ -1,13 +1,11 @@
 import type { StepRecord } from '@gaugelark/core/records/stepRecord';
-import type { TestResult } from '@gaugelark/core/records/testResult';
+import type { StepSpeeds } from '@gaugelark/core/sessions/sessionRecords';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StepRow } from './StepRow';
-
-export type StepSpeeds = Pick<TestResult, 'id' | 'downloadMbps' | 'uploadMbps'>;
 
 interface StepListProps {
   steps: readonly StepRecord[];

@@ -1,1 +1,31 @@
-export default {} as const;
+export default {
+  title: 'Sessions',
+  refresh: 'Refresh',
+  older: 'Older sessions',
+  olderFailed: 'Older sessions could not be loaded. Retry',
+  ofOrder: 'Uploaded sessions',
+  ofOrderFailed: 'The sessions could not be loaded',
+  ofOrderFailedHelp: 'They are read from the server. Refresh once it can be reached.',
+  none: 'No sessions yet',
+  noneHelp: 'Drive and in-building tests appear here once an engineer’s phone has uploaded them.',
+  noneOfOrder: 'No session has been uploaded for this work order yet.',
+  kinds: {
+    drive: 'Drive test',
+    inbuilding: 'In-building test',
+    engineering: 'Engineering session',
+  },
+  noOrder: 'No work order',
+  samples_one: '{{count}} sample',
+  samples_other: '{{count}} samples',
+  points_one: '{{count}} point',
+  points_other: '{{count}} points',
+  session: {
+    title: 'Session',
+    member: 'Recorded by',
+    order: 'Work order',
+    unfinished: 'This session had not ended when its phone last uploaded. Refresh to see more.',
+    noPlan: 'The floor plan has not been uploaded yet, so the points cannot be drawn.',
+    loading: 'Loading samples: {{loaded}} of {{total}}',
+  },
+  export: { csv: 'Export CSV', geojson: 'Export GeoJSON', failed: 'The export failed' },
+} as const;
