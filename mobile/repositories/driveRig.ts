@@ -4,8 +4,7 @@ import { Collection } from '@gaugelark/core/storage/collection';
 import { openDriveStore } from '@gaugelark/core/storage/driveStore';
 import { RESULT_KIND } from '@gaugelark/core/storage/resultKind';
 import type { StoredSession } from '@gaugelark/core/storage/sessionStore';
-import { getBatteryLevelAsync } from 'expo-battery';
-import { readBatteryTempC } from '@/modules/device-probe/deviceProbe';
+import { readBattery } from '@/services/battery';
 import { keyValueStore } from '@/services/keyValueStore';
 import { readNetwork, readRf } from '@/services/radio';
 import { recordingClock } from '@/services/recordingClock';
@@ -16,13 +15,11 @@ import type { OwnedSession } from './sessions';
 const results = new Collection(keyValueStore, RESULT_KIND);
 
 async function readConditions(): Promise<Conditions> {
-  const [{ networkType, carrier }, rf, level, batteryTempC] = await Promise.all([
+  const [{ networkType, carrier }, rf, { batteryPct, batteryTempC }] = await Promise.all([
     readNetwork(),
     readRf().catch(() => null),
-    getBatteryLevelAsync().catch(() => -1),
-    readBatteryTempC().catch(() => null),
+    readBattery(),
   ]);
-  const batteryPct = level >= 0 ? Math.round(level * 100) : null;
   return {
     networkType,
     carrier,

@@ -18,7 +18,11 @@ jest.mock('expo-task-manager', () => {
   const tasks: Task[] = [];
   return { tasks, defineTask: (_name: string, task: Task) => tasks.push(task) };
 });
-jest.mock('expo-battery', () => ({ getBatteryLevelAsync: async () => 0.8 }));
+jest.mock('expo-battery', () => ({
+  ...jest.requireActual('expo-battery'),
+  getBatteryLevelAsync: async () => 0.8,
+  getBatteryStateAsync: async () => 1,
+}));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
