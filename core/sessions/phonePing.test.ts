@@ -3,6 +3,9 @@ import type { EnginePlatform } from '../speedtest/platform';
 import { ECHO_HEADER, SPEEDTEST_PATHS } from '../speedtest/protocol';
 import { VirtualClock } from '../testing/virtualClock';
 import { pingSpeedServer } from './phonePing';
+import { figuresOf } from './sessionFigures';
+import { coverageLatencyMs } from './signalValues';
+import { sessionOf, stepAt } from './testing/sampleRecords';
 
 const homeUrl = 'https://speed.test';
 
@@ -27,15 +30,21 @@ describe('a ping from the phone', () => {
     expect(await pingWith(200)).toMatchObject({ outcome: 'done', latencyMs: 30, lossPct: 0 });
   });
 
-  it('fails with all lost when nothing answers', async () => {
-    expect(await pingWith(null)).toMatchObject({
-      outcome: 'failed',
-      latencyMs: null,
-      lossPct: 100,
+  it('neither colours nor counts as lost coverage when nothing answers', async () => {
+    const figures = await pingWith(null);
+    expect(figures).toMatchObject({ outcome: 'failed', reason: 'unreachable', lossPct: null });
+    const step = { ...stepAt(0, figures), id: 's', sessionId: 'd' };
+    expect(coverageLatencyMs(step)).toBeNull();
+    expect(figuresOf({ session: sessionOf(), samples: [], steps: [step] })).toMatchObject({
+      failedCount: 0,
+      unansweredCount: 1,
     });
   });
 
-  it.each([403, 429, 502, 503])('does not blame the coverage for status %i', async (status) => {
-    expect(await pingWith(status)).toMatchObject({ outcome: 'refused', lossPct: null });
-  });
+  it.each([403, 429, 500, 502, 503])(
+    'does not blame the coverage for status %i',
+    async (status) => {
+      expect(await pingWith(status)).toMatchObject({ outcome: 'refused', lossPct: null });
+    },
+  );
 });

@@ -12,7 +12,8 @@ it.each([
     { kind: 'done', latencyMs: 3, lossPct: 0 },
     { outcome: 'done', latencyMs: 3 },
   ],
-  [{ kind: 'unreachable' }, { outcome: 'failed', lossPct: 100 }],
+  [{ kind: 'offline' }, { outcome: 'failed', lossPct: 100 }],
+  [{ kind: 'unreachable' }, { outcome: 'failed', lossPct: null }],
   [
     { kind: 'refused', reason: 'Busy' },
     { outcome: 'refused', reason: 'Busy', lossPct: null },

@@ -3,6 +3,7 @@ import { OutageWatch } from './outageWatch';
 import { GAP_AFTER_MS } from './route';
 import type { SessionRecords } from './sessionRecords';
 import { freshRsrp } from './signalValues';
+import { wentUnanswered } from './stepFigures';
 
 export interface SessionFigures {
   /** Up to the last sample, if the session has not ended. */
@@ -12,6 +13,8 @@ export interface SessionFigures {
   medianLatencyMs: number | null;
   /** Steps from the phone that the network failed. */
   failedCount: number;
+  /** Steps that got no answer while the phone reported a connection. */
+  unansweredCount: number;
   refusedCount: number;
   /** Null indoors, where samples are taken at taps and say nothing about the time between. */
   outageCount: number | null;
@@ -37,7 +40,9 @@ export function figuresOf(records: SessionRecords): SessionFigures {
     durationMs: end ? Math.max(0, Date.parse(end) - Date.parse(session.startedAt)) : null,
     medianRsrp: median(samples.flatMap((sample) => freshRsrp(sample) ?? [])),
     medianLatencyMs: median(fromPhone.flatMap((step) => step.latencyMs ?? [])),
-    failedCount: fromPhone.filter((step) => step.outcome === 'failed').length,
+    failedCount: fromPhone.filter((step) => step.outcome === 'failed' && !wentUnanswered(step))
+      .length,
+    unansweredCount: steps.filter(wentUnanswered).length,
     refusedCount: steps.filter((step) => step.outcome === 'refused').length,
     ...(session.kind === 'inbuilding' ? { outageCount: null, gapMs: null } : continuity(records)),
   };

@@ -3,6 +3,7 @@ import { isOldReading } from '../rf/reading';
 import type { SignalScale } from '../rf/scales';
 import { PROBE_TIMEOUT_MS } from '../speedtest/plan';
 import type { NewSample, NewStep } from './sessionRecords';
+import { wentUnanswered } from './stepFigures';
 
 /** A reading that the modem stopped refreshing may be from anywhere along the way. */
 export function freshRsrp(sample: Pick<NewSample, 'rsrp' | 'ageMs'>): number | null {
@@ -13,9 +14,9 @@ export function scaleOf(samples: readonly NewSample[]): SignalScale {
   return samples.some((sample) => freshRsrp(sample) !== null) ? 'rsrp' : 'latency';
 }
 
-/** The latency to colour by. A step that got no reply is as bad as the longest wait for one. */
+/** The latency to colour by. A step without a connection is as bad as the longest wait for a reply. */
 export function coverageLatencyMs(step: NewStep): number | null {
-  if (step.measuredFrom !== 'phone') return null;
+  if (step.measuredFrom !== 'phone' || wentUnanswered(step)) return null;
   return step.lossPct === 100 ? PROBE_TIMEOUT_MS : step.latencyMs;
 }
 

@@ -6,8 +6,11 @@ export type StepFigures = Pick<
   'measuredFrom' | 'outcome' | 'reason' | 'latencyMs' | 'lossPct' | 'resultId'
 >;
 
-/** Nothing got through. */
-const LINK_FAILURES = ['offline', 'disconnected', 'unreachable', 'dropped', 'stalled'];
+/** The phone itself had no connection, so nothing can have got through. */
+const LINK_FAILURES = ['offline', 'disconnected'];
+
+/** The phone had a connection, and a dead link looks the same as a server that is down. */
+const SILENCES = ['unreachable', 'dropped', 'stalled'];
 
 /** The network answered in the server's place or spoiled the data, so the loss is unknown. */
 const MEDDLING = ['redirected', 'intercepted', 'cached', 'compressed', 'buffered', 'truncated'];
@@ -20,7 +23,7 @@ export function unmeasured(
   const lost = LINK_FAILURES.includes(reason);
   return {
     measuredFrom,
-    outcome: lost || MEDDLING.includes(reason) ? 'failed' : 'refused',
+    outcome: lost || SILENCES.includes(reason) || MEDDLING.includes(reason) ? 'failed' : 'refused',
     reason,
     latencyMs: null,
     lossPct: lost ? 100 : null,
@@ -33,4 +36,12 @@ export function measured(
   measuredFrom: StepFigures['measuredFrom'] = 'phone',
 ): StepFigures {
   return { measuredFrom, outcome: 'done', reason: null, latencyMs, lossPct, resultId: null };
+}
+
+/** It got no answer while the phone reported a connection, which proves nothing about coverage. */
+export function wentUnanswered({
+  outcome,
+  reason,
+}: Pick<StepFigures, 'outcome' | 'reason'>): boolean {
+  return outcome === 'failed' && reason !== null && SILENCES.includes(reason);
 }

@@ -3,8 +3,14 @@ import type { Session } from '@gaugelark/core/records/session';
 import type { SequenceStep } from '@gaugelark/core/records/testSequence';
 import { serverStepFigures, toolRequestFor } from '@gaugelark/core/sessions/serverStep';
 import { forFieldWork } from '@gaugelark/core/sessions/phonePing';
-import { measured, unmeasured, type StepFigures } from '@gaugelark/core/sessions/stepFigures';
+import {
+  measured,
+  unmeasured,
+  wentUnanswered,
+  type StepFigures,
+} from '@gaugelark/core/sessions/stepFigures';
 import { runScoped } from '@gaugelark/core/speedtest/scope';
+import { readConnectivity } from '@/services/connectivity';
 import { enginePlatform } from '@/services/enginePlatform';
 import { recordingClock, withFineTicks } from '@/services/recordingClock';
 import { runIpTool } from './ipTools';
@@ -46,8 +52,7 @@ async function runServerStep(step: SequenceStep, signal: AbortSignal): Promise<S
   return serverStepFigures(outcome);
 }
 
-/** Runs one network step, on a clock that goes on in the background. */
-export async function runDriveStep(
+async function runStep(
   step: SequenceStep,
   session: Session,
   signal: AbortSignal,
@@ -55,4 +60,16 @@ export async function runDriveStep(
   if (step.type === 'speed') return withFineTicks(() => runSpeedStep(step, session, signal));
   const run = step.target === null ? pingFromPhone(signal, platform) : runServerStep(step, signal);
   return { figures: await run };
+}
+
+/** Runs one network step, on a clock that goes on in the background. */
+export async function runDriveStep(
+  step: SequenceStep,
+  session: Session,
+  signal: AbortSignal,
+): Promise<StepOutcome> {
+  const outcome = await runStep(step, session, signal);
+  const lostMeanwhile = wentUnanswered(outcome.figures) && !(await readConnectivity()).connected;
+  if (!lostMeanwhile) return outcome;
+  return { figures: unmeasured('disconnected', outcome.figures.measuredFrom) };
 }

@@ -23,6 +23,7 @@ export function SessionFiguresCard({ records }: { records: SessionRecords }): Re
     ['latency', medianLatencyMs === null ? null : format.milliseconds(medianLatencyMs).text],
     ['steps', `${steps.length}`],
     ['failed', `${figures.failedCount}`],
+    ['unanswered', `${figures.unansweredCount}`],
     ['refused', `${figures.refusedCount}`],
     ['outages', outageCount?.toString()],
     ['gaps', gapMs === null ? undefined : format.duration(gapMs)],

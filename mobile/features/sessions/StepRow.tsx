@@ -1,6 +1,7 @@
 import type { TestResult } from '@gaugelark/core/records/testResult';
 import type { SequenceStep } from '@gaugelark/core/records/testSequence';
 import type { NewStep } from '@gaugelark/core/sessions/sessionRecords';
+import { wentUnanswered } from '@gaugelark/core/sessions/stepFigures';
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 import type { ReactElement } from 'react';
@@ -10,7 +11,12 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/features/units/useFormat';
 
-const TONES = { done: 'good', failed: 'danger', refused: 'caution' } as const;
+const TONES = {
+  done: 'good',
+  failed: 'danger',
+  unanswered: 'caution',
+  refused: 'caution',
+} as const;
 
 export function nameStep(
   step: Pick<SequenceStep, 'type' | 'target'>,
@@ -29,6 +35,7 @@ export function StepRow({ step, speeds }: StepRowProps): ReactElement {
   const { t } = useTranslation('drive');
   const format = useFormat();
   const { reason, latencyMs, lossPct } = step;
+  const outcome = wentUnanswered(step) ? 'unanswered' : step.outcome;
   const knownReasons: Record<string, string> = t('reasons', { returnObjects: true });
   const details = [
     moment(step.ts).format('HH:mm:ss'),
@@ -49,7 +56,7 @@ export function StepRow({ step, speeds }: StepRowProps): ReactElement {
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <StatusPill label={t(`outcomes.${step.outcome}`)} tone={TONES[step.outcome]} />
+      <StatusPill label={t(`outcomes.${outcome}`)} tone={TONES[outcome]} />
     </View>
   );
 }
