@@ -8,6 +8,7 @@ export const queryKeys = {
   localWork: (owner: object): unknown[] => ['work', 'local', owner],
   workRefresh: (owner: object, expired: boolean): unknown[] => ['work', 'refresh', owner, expired],
   members: (owner: object, expired: boolean): unknown[] => ['members', owner, expired],
+  review: (owner: object, expired: boolean): unknown[] => ['review', owner, expired],
   unsentWork: ['unsentWork'],
   network: ['network'],
   locationPermission: ['locationPermission'],

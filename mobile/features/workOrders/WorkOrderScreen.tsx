@@ -14,6 +14,8 @@ import { MissingItem } from '@/features/campaigns/MissingItem';
 import { SequenceSummary } from '@/features/campaigns/SequenceSummary';
 import { useWork } from '@/features/campaigns/useWork';
 import { RefreshButton, WorkNotices } from '@/features/campaigns/WorkView';
+import { OrderSessions } from '@/features/review/OrderSessions';
+import { useUploadedSessions } from '@/features/review/queries';
 import { useMembership } from '@/features/signIn/membership';
 import type { LocalOrder } from '@/repositories/workOrders';
 import { AssigneeActions } from './AssigneeActions';
@@ -25,13 +27,17 @@ export function WorkOrderScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { member } = useMembership();
   const work = useWork();
+  const sessions = useUploadedSessions(id);
+  const refresh = async (): Promise<void> => {
+    await Promise.all([work.refresh(), sessions.refetch()]);
+  };
   const order = work.data?.orders.find((other) => other.id === id);
   const campaign = work.data?.campaigns.find((other) => other.id === order?.campaignId);
   return (
     <Screen
       title={t('title')}
       subtitle={campaign?.name}
-      actions={<RefreshButton work={work} />}
+      actions={<RefreshButton work={{ ...work, refresh }} />}
       footer={order?.assigneeId === member.userId && <AssigneeActions order={order} />}
     >
       {order ? (
@@ -41,6 +47,7 @@ export function WorkOrderScreen(): ReactElement {
           {member.role === 'manager' && !isFinished(order.status) && (
             <ManagerActions order={order} />
           )}
+          <OrderSessions query={sessions} />
         </>
       ) : (
         <MissingItem work={work} title={t('missing')} />

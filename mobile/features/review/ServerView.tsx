@@ -1,0 +1,9 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { QueryView } from '@/components/ui/QueryView';
+import { ExpiredNotice } from '@/features/signIn/CallNotice';
+import { useMembership } from '@/features/signIn/membership';
+
+/** A `QueryView` of what only the server holds, which an expired sign-in cannot read. */
+export function ServerView<Data>(props: ComponentProps<typeof QueryView<Data>>): ReactElement {
+  return useMembership().expired ? <ExpiredNotice /> : <QueryView {...props} />;
+}
