@@ -4,6 +4,8 @@ export const queryKeys = {
   resultList: ['results', 'summaries', 'list'],
   latestResult: ['results', 'summaries', 'latest'],
   result: (id: string): string[] => ['results', 'whole', id],
+  comparison: (ids: string[]): unknown[] => ['results', 'comparison', ids],
+  workAtRisk: ['workAtRisk'],
   diagnosticRuns: ['diagnosticRuns'],
   localWork: (owner: object): unknown[] => ['work', 'local', owner],
   workRefresh: (owner: object, expired: boolean): unknown[] => ['work', 'refresh', owner, expired],

@@ -15,11 +15,14 @@ export interface Choice<Value> {
   hint?: string;
 }
 
-interface ChoiceFieldProps<Value> {
+export interface Choosing<Value> {
   label: string;
   value: Value | undefined;
   choices: readonly Choice<Value>[];
   onChange: (value: Value) => void;
+}
+
+interface ChoiceFieldProps<Value> extends Choosing<Value> {
   hint?: string;
   error?: string;
   testID?: string;
@@ -39,10 +42,6 @@ export function ChoiceField<Value extends string | number | null>({
   const [open, setOpen] = useState(false);
   const chosen = choices.find((choice) => choice.value === value);
   const shown = chosen?.label ?? t('choose');
-  const choose = (choice: Choice<Value>): void => {
-    setOpen(false);
-    onChange(choice.value);
-  };
   return (
     <View className="gap-1.5">
       <Text aria-hidden variant="strong">
@@ -61,19 +60,45 @@ export function ChoiceField<Value extends string | number | null>({
         <Icon icon={ChevronDown} color="inkSoft" />
       </Touchable>
       <FieldNote error={error} hint={hint} />
-      <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
-        <View role="radiogroup" aria-label={label} className="gap-1">
-          {choices.map((choice) => (
-            <ChoiceRow
-              key={String(choice.value)}
-              choice={choice}
-              checked={choice === chosen}
-              onPress={() => choose(choice)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <ChoiceSheet
+        {...{ label, value, choices, onChange }}
+        visible={open}
+        onClose={() => setOpen(false)}
+      />
     </View>
+  );
+}
+
+interface ChoiceSheetProps<Value> extends Choosing<Value> {
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ChoiceSheet<Value extends string | number | null>({
+  label,
+  value,
+  choices,
+  onChange,
+  visible,
+  onClose,
+}: ChoiceSheetProps<Value>): ReactElement {
+  const choose = (choice: Choice<Value>): void => {
+    onClose();
+    onChange(choice.value);
+  };
+  return (
+    <Sheet visible={visible} title={label} onClose={onClose}>
+      <View role="radiogroup" aria-label={label} className="gap-1">
+        {choices.map((choice) => (
+          <ChoiceRow
+            key={String(choice.value)}
+            choice={choice}
+            checked={choice.value === value}
+            onPress={() => choose(choice)}
+          />
+        ))}
+      </View>
+    </Sheet>
   );
 }
 

@@ -3,6 +3,7 @@ import { layoutOf } from '@gaugelark/core/storage/layout';
 import { RESULT_KIND } from '@gaugelark/core/storage/resultKind';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { CompareScreen } from '@/features/compare/CompareScreen';
 import { saveResult } from '@/repositories/results';
 import { renderScreens } from '@/testing/render';
 import { HistoryScreen } from './HistoryScreen';
@@ -10,7 +11,12 @@ import { HistoryScreen } from './HistoryScreen';
 const Elsewhere = () => null;
 const openHistory = () =>
   renderScreens(
-    { history: HistoryScreen, 'speed-test': Elsewhere, 'results/[id]': Elsewhere },
+    {
+      history: HistoryScreen,
+      'speed-test': Elsewhere,
+      'results/[id]': Elsewhere,
+      compare: CompareScreen,
+    },
     '/history',
   );
 
@@ -41,10 +47,25 @@ it('lists results newest first and opens one', async () => {
   expect(app.getPathname()).toBe('/results/older');
 });
 
+it('compares five results at most', async () => {
+  for (const downloadMbps of [10, 20, 30, 40, 50, 60]) {
+    const createdAt = new Date(downloadMbps * 1000).toISOString();
+    await saveResult(sampleResult({ id: `r${downloadMbps}`, downloadMbps, createdAt }));
+  }
+  openHistory();
+  fireEvent.press(await screen.findByRole('button', { name: 'Compare' }));
+  for (let at = 0; at < 6; at++) fireEvent.press(screen.getAllByRole('checkbox')[at]!);
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(5);
+  fireEvent.press(screen.getByRole('button', { name: 'Compare 5' }));
+  expect(await screen.findByRole('img', { name: /^Download/ })).toHaveAccessibleName(
+    'Download: A 20.0 Mbps, B 30.0 Mbps, C 40.0 Mbps, D 50.0 Mbps, E 60.0 Mbps',
+  );
+});
+
 it('credits no network for a test against this device', async () => {
   await saveResult(sampleResult({ sameDevice: true }));
   openHistory();
-  await screen.findByText('Server on this device');
+  await screen.findAllByText('Server on this device');
   expect(screen.queryByText(/Example Mobile/)).toBeNull();
 });
 

@@ -1,68 +1,111 @@
+import { COMPARED_COUNT } from '@gaugelark/core/results/comparison';
+import type { ResultSummary } from '@gaugelark/core/storage/resultKind';
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { List } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StartTestButton } from '@/features/home/StartTestButton';
 import { useResultList } from '@/features/results/queries';
 import type { ResultList } from '@/repositories/results';
+import { showToast } from '@/services/toast';
+import { CarrierMedians } from './CarrierMedians';
+import { CompareActions } from './CompareActions';
+import { FilterBar } from './FilterBar';
 import { HistoryRow } from './HistoryRow';
+import { UnreadNotices } from './UnreadNotices';
+import { NO_FILTERS, useFilteredResults, type FilteredResults } from './useFilteredResults';
+
+const NO_RESULTS: ResultSummary[] = [];
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation('history');
   const query = useResultList();
-  const count = query.data?.results.length;
+  const filtered = useFilteredResults(query.data?.results ?? NO_RESULTS);
+  // It outlasts a change of filter, so that results of two carriers can be picked.
+  const [selected, setSelected] = useState<string[] | null>(null);
+  const total = filtered.all.length;
+
+  function press(id: string): void {
+    if (selected === null) router.navigate(`/results/${id}`);
+    else if (selected.includes(id)) setSelected(selected.filter((other) => other !== id));
+    else if (selected.length < COMPARED_COUNT.max) setSelected([...selected, id]);
+    else showToast(t('choice.full', COMPARED_COUNT));
+  }
+
+  function subtitle(): string {
+    if (selected) return t('choice.hint', COMPARED_COUNT);
+    const tests = t('count', { count: total });
+    const count = filtered.shown.length;
+    return count === total ? tests : t('matching', { count, tests });
+  }
+
+  function footer(): ReactElement | null {
+    if (total >= COMPARED_COUNT.min) {
+      return <CompareActions selected={selected} onChange={setSelected} />;
+    }
+    return query.data ? <StartTestButton /> : null;
+  }
+
   return (
     <Screen
       title={t('title')}
-      subtitle={count ? t('count', { count }) : undefined}
-      scroll={!count}
-      footer={count === 0 && <StartTestButton />}
+      subtitle={total > 0 ? subtitle() : undefined}
+      scroll={total === 0}
+      footer={footer()}
     >
       <QueryView query={query} loading={<Skeleton count={5} />} failureTitle={t('loadFailed')}>
-        {(list) => <Results list={list} />}
+        {(list) =>
+          total > 0 ? (
+            <Results list={list} filtered={filtered} selected={selected} onPress={press} />
+          ) : (
+            <>
+              <UnreadNotices list={list} />
+              <EmptyView icon={Clock} title={t('empty.title')} message={t('empty.message')} />
+            </>
+          )
+        }
       </QueryView>
     </Screen>
   );
 }
 
-function Results({ list }: { list: ResultList }): ReactElement {
-  const { t } = useTranslation('history');
-  const unread = <UnreadNotices list={list} />;
-  if (list.results.length === 0) {
-    return (
-      <>
-        {unread}
-        <EmptyView icon={Clock} title={t('empty.title')} message={t('empty.message')} />
-      </>
-    );
-  }
-  return (
-    <List
-      data={list.results}
-      keyExtractor={(result) => result.id}
-      renderItem={({ item }) => <HistoryRow result={item} />}
-      ListHeaderComponent={unread}
-    />
-  );
+interface ResultsProps {
+  list: ResultList;
+  filtered: FilteredResults;
+  selected: string[] | null;
+  onPress: (id: string) => void;
 }
 
-/** Accounts for the records that the list leaves out. */
-function UnreadNotices({ list }: { list: ResultList }): ReactElement | null {
+function Results({ list, filtered, selected, onPress }: ResultsProps): ReactElement {
   const { t } = useTranslation('history');
-  const { damagedCount, newerCount } = list;
-  if (damagedCount + newerCount === 0) return null;
+  const { shown, change } = filtered;
   return (
-    <View className="gap-gap pb-gap">
-      {damagedCount > 0 && (
-        <Notice tone="caution" message={t('damaged', { count: damagedCount })} />
+    <List
+      data={shown}
+      keyExtractor={(result) => result.id}
+      renderItem={({ item }) => (
+        <HistoryRow result={item} checked={selected?.includes(item.id)} onPress={onPress} />
       )}
-      {newerCount > 0 && <Notice message={t('newer', { count: newerCount })} />}
-    </View>
+      ListHeaderComponent={
+        <View className="gap-gap pb-gap">
+          <UnreadNotices list={list} />
+          <FilterBar {...filtered} />
+          {shown.length > 0 && <CarrierMedians results={shown} />}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyView icon={SearchX} title={t('filters.noMatch')} message={t('filters.noMatchHint')}>
+          <Button variant="outline" label={t('filters.clear')} onPress={() => change(NO_FILTERS)} />
+        </EmptyView>
+      }
+    />
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Car from 'lucide-react-native/icons/car';
 import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
 import Terminal from 'lucide-react-native/icons/terminal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ const TOOLS: Tool[] = [
   { name: 'history', icon: Clock, href: '/history' },
   { name: 'networkTest', icon: Car, href: '/drive?start=1' },
   { name: 'ipTools', icon: Terminal, href: '/ip-tools' },
+  { name: 'report', icon: Flag, href: '/report' },
 ];
 
 /** Room for the icon and the longest word. With less, tiles take a row each. */

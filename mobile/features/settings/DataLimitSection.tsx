@@ -7,6 +7,7 @@ import { ChangeFailure } from './ChangeFailure';
 import { SettingsSection } from './SettingsSection';
 import { usePreferenceChange } from './usePreferenceChange';
 
+const EXAMPLE_MBPS = 100;
 const LIMITS_BYTES = [10, 25, 50, 100, 250, 500, 1000].map((megabytes) => megabytes * 1_000_000);
 
 export function DataLimitSection(): ReactElement {
@@ -18,7 +19,7 @@ export function DataLimitSection(): ReactElement {
     <SettingsSection title={t('dataLimit.title')}>
       <ChoiceField<number | null>
         label={t('dataLimit.label')}
-        hint={t('dataLimit.hint')}
+        hint={t('dataLimit.hint', { speed: format.speed(EXAMPLE_MBPS).text })}
         value={preferences.dataLimitBytes}
         choices={[
           { value: null, label: t('dataLimit.none') },

@@ -4,6 +4,7 @@ import { FailureView } from '@/components/ui/FailureView';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { EngineeringSection } from '@/features/engineering/EngineeringSection';
 import { refreshPreferences, usePreferencesState } from '@/stores/preferences';
 import { AccountSection } from './AccountSection';
 import { ChangeFailure } from './ChangeFailure';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactElement {
           <UnitsSection />
           <LocationSection />
           <StreetMapsSection />
+          <EngineeringSection />
           <AccountSection />
         </>
       )}

@@ -19,6 +19,11 @@ export default {
     title: 'Tools',
     history: 'History',
     networkTest: 'Network Test',
+    inBuilding: 'In-Building Test',
     ipTools: 'IP Tools',
+    rf: 'RF Information',
+    device: 'Device Information',
+    report: 'Report Problem',
+    engineering: 'Engineering Mode',
   },
 } as const;

@@ -1,1 +1,33 @@
-export default {} as const;
+export default {
+  title: 'Report Problem',
+  category: 'What went wrong?',
+  categories: {
+    no_signal: 'No signal',
+    slow_data: 'Slow data',
+    dropped_call: 'Dropped call',
+    other: 'Other',
+  },
+  noCategory: 'Choose what went wrong.',
+  text: 'Details (optional)',
+  counter: '{{count, number}} of {{max}} characters',
+  tooLong: '{{count, number}} of {{max}} characters. Shorten it to save the report.',
+  attach: 'Attach the last result',
+  noResult: 'Run a speed test first to attach its result.',
+  resultFailed: 'The last result could not be read.',
+  place: 'The report includes your carrier, and your location if you have allowed it.',
+  save: 'Save Report',
+  saveFailed: 'The report was not saved. Check that the device has free space. {{reason}}',
+  saved: {
+    title: 'Report saved',
+    device: 'It stays on this device. To tell your carrier or anyone else, share it.',
+    member: 'It goes to your organisation’s server as soon as there is a connection.',
+    done: 'Done',
+  },
+  share: {
+    action: 'Share Report',
+    heading: 'Gaugelark problem report, {{time}}',
+    problem: 'Problem',
+    carrier: 'Carrier',
+    result: 'Speed test, {{name}}',
+  },
+} as const;
