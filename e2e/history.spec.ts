@@ -33,7 +33,7 @@ test('a long History runs from newest to oldest and draws only what is near', as
   await storeResults(page, numbered(300));
   await page.reload();
   await page.getByRole('button', { name: 'History' }).click();
-  await expect(page.getByText('300 tests')).toBeVisible();
+  await expect(page.getByRole('banner').getByText('300 tests')).toBeVisible();
   const rows = page.getByTestId('history-row');
   await expect(rows.first()).toHaveAccessibleName(/Download 300 Mbps/);
   expect(await rows.count()).toBeLessThan(40);
