@@ -7,6 +7,9 @@ const levelSchema = z.number().min(-200).max(100).nullable();
 /** A bound on a sample's size. The strongest neighbours are the ones kept. */
 export const MAX_NEIGHBOURS = 32;
 
+/** How often a screen that shows the signal reads it. */
+export const RF_REFRESH_MS = 2000;
+
 /** Android refreshes cells about every 5 s at worst, so twice that means updates have stalled. */
 const OLD_AFTER_MS = 10_000;
 

@@ -7,8 +7,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
-import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme/tokens';
+import { AxisLabel } from './AxisLabel';
 import { curvePaths, curveSpanMs, roundCeiling } from './curvePaths';
 import { DIRECTION_COLORS } from './directionColors';
 
@@ -72,13 +72,5 @@ export function SpeedCurves({ curves, unit }: SpeedCurvesProps): ReactElement {
         <AxisLabel>{t('chart.seconds', { seconds: Math.round(spanMs / 1000) })}</AxisLabel>
       </View>
     </View>
-  );
-}
-
-function AxisLabel({ children }: { children: string }): ReactElement {
-  return (
-    <Text variant="caption" color="inkSoft" maxFontSizeMultiplier={1.4}>
-      {children}
-    </Text>
   );
 }

@@ -64,6 +64,9 @@ function LiveFigures({ live }: LiveProps): ReactElement {
 function DataUsed({ live }: LiveProps): ReactElement {
   const { t } = useTranslation('result');
   const { bytes } = useFormat();
-  const used = useStore(live, (progress) => progress?.bytesUsed || null);
-  return <Figure label={t('dataUsed')} {...asFigure(used, bytes)} />;
+  const used = useStore(
+    live,
+    useShallow((progress) => asFigure(progress?.bytesUsed || null, bytes)),
+  );
+  return <Figure label={t('dataUsed')} {...used} />;
 }

@@ -55,13 +55,13 @@ export function LiveGauge({ live }: { live: LiveProgress }): ReactElement {
 
 function Reading({ live }: { live: LiveProgress }): ReactElement {
   const { speed } = useFormat();
-  const mbps = useStore(live, (progress) => progress?.liveMbps ?? null);
-  const { value } = speed(mbps);
+  // Chosen as text, so that a change too small to show redraws nothing.
+  const value = useStore(live, (progress) => speed(progress?.liveMbps ?? null).value);
   return (
     <Text
       tabular
       testID="gauge-reading"
-      color={mbps === null ? 'outline' : 'ink'}
+      color={value === speed(null).value ? 'outline' : 'ink'}
       variant={value.length > WIDEST_READING ? 'figure' : 'gauge'}
     >
       {value}

@@ -56,6 +56,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   mockServer = new StandIn({ downloadMbps: 20, uploadMbps: 5, roundTripMs: 40 });
   permit('undetermined');
+  AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -92,6 +93,24 @@ describe('a test that goes well', () => {
 
     act(() => router.back());
     expect(screen).toHavePathname('/');
+  });
+
+  it('redraws the figures that move, and nothing around them', async () => {
+    await open();
+    await pass(3000);
+    // An element keeps its props object until its component renders again.
+    const stillParts = () => [
+      screen.getByText('Speed Test').props,
+      screen.getByLabelText('Download: running').props,
+      screen.getByTestId('gauge').props,
+      screen.getByText('Jitter').props,
+      screen.getByText('Cancel').props,
+    ];
+    const [before, reading] = [stillParts(), screen.getByTestId('gauge-reading').props.children];
+    mockServer.settings.downloadMbps = 40;
+    await pass(1500);
+    expect(screen.getByTestId('gauge-reading').props.children).not.toBe(reading);
+    stillParts().forEach((props, at) => expect(props === before[at]).toBe(true));
   });
 
   it('waits when opened directly, and takes a double tap as one', async () => {
@@ -192,6 +211,9 @@ describe('a test that ends early', () => {
     write.mockImplementation(realWrite);
     expect(screen.getByText('The result could not be saved')).toBeOnTheScreen();
     expect(screen.getByText('40')).toBeOnTheScreen();
+    fireEvent.press(button('Back'));
+    expect(screen.getByText('Leave without saving the result?')).toBeOnTheScreen();
+    fireEvent.press(button('Stay'));
     fireEvent.press(button('Save Again'));
     await pass(100);
     expect(screen.getByTestId('result-latency')).toHaveTextContent('40');
@@ -210,6 +232,14 @@ describe('a test that cannot start', () => {
     await pass(100);
     expect(screen.queryByText('No connection')).toBeNull();
     expect(button('Start Test')).toBeEnabled();
+    expect(mockServer.seen).toEqual([]);
+  });
+
+  it('is refused while the app is hidden already', async () => {
+    AppState.currentState = 'background';
+    await open();
+    await pass(WHOLE_TEST_MS);
+    expect(screen.getByText('The app went to the background')).toBeOnTheScreen();
     expect(mockServer.seen).toEqual([]);
   });
 

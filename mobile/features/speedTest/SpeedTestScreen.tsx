@@ -1,12 +1,14 @@
 import { isLoopbackUrl } from '@gaugelark/core/address/serverAddress';
 import ServerIcon from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Card } from '@/components/ui/Card';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { TestSettingsNotice } from '@/features/engineering/TestSettingsNotice';
 import { useNetworkStatus } from '@/features/network/useNetworkStatus';
 import { describeNetwork } from '@/features/results/describeNetwork';
 import { ResultFigures } from '@/features/results/ResultFigures';
@@ -56,7 +58,7 @@ export function SpeedTestScreen(): ReactElement {
 }
 
 function TestBody({ test, sameDevice }: { test: SpeedTest; sameDevice: boolean }): ReactElement {
-  const { t } = useTranslation('speedTest');
+  const { t, i18n } = useTranslation('speedTest');
   const { state, live } = test;
   if (state.status === 'failed') return <TestFailureView failure={state.failure} />;
   if (state.status === 'unsaved') {
@@ -67,6 +69,10 @@ function TestBody({ test, sameDevice }: { test: SpeedTest; sameDevice: boolean }
           <ResultFigures result={state.result} />
         </Card>
         <ResultNotices result={state.result} />
+        {/* The guard takes its words from the default namespace, where they are about typing. */}
+        <I18nextProvider i18n={i18n} defaultNS="speedTest">
+          <DiscardGuard unsaved />
+        </I18nextProvider>
       </>
     );
   }
@@ -77,6 +83,7 @@ function TestBody({ test, sameDevice }: { test: SpeedTest; sameDevice: boolean }
       <LiveGauge live={live} />
       {sameDevice && <SameDeviceNotice />}
       <LiveCards live={live} />
+      <TestSettingsNotice />
     </>
   );
 }

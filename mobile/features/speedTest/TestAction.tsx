@@ -23,12 +23,12 @@ export function TestAction({ test, offline, needsServer }: TestActionProps): Rea
   if (state.status === 'running') {
     return <Button pill variant="outline" label={t('cancel')} onPress={test.cancel} />;
   }
-  if (state.status === 'measured' || state.status === 'unsaved') {
+  if ('result' in state) {
     return (
       <Button
         pill
         label={t(state.status === 'unsaved' ? 'speedTest:unsaved.action' : 'speedTest:saving')}
-        busy={state.status === 'measured' || test.saving}
+        busy={state.status !== 'unsaved' || test.saving}
         onPress={() => test.save(state.result)}
       />
     );

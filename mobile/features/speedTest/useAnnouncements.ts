@@ -24,7 +24,7 @@ export function useAnnouncements({ live, state }: SpeedTest): void {
   );
 
   const sayOutcome = useEffectEvent((outcome: TestState) => {
-    if (outcome.status === 'measured') sayFigures('result', outcome.result);
+    if (outcome.status === 'saved') sayFigures('result', outcome.result);
     // Elsewhere these are live regions, which VoiceOver does not have.
     if (Platform.OS !== 'ios') return;
     if (outcome.status === 'failed') announce(t(`failure.${outcome.failure}.title`));

@@ -2,7 +2,7 @@ import { systemClock } from '@gaugelark/core/clock';
 import type { TestResult } from '@gaugelark/core/records/testResult';
 import { STARTING, type Progress } from '@gaugelark/core/speedtest/progress';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import { useSaveResult } from '@/features/results/queries';
 import { measureResult } from '@/repositories/speedTests';
@@ -18,7 +18,7 @@ export type ShownFailure = Exclude<TestFailure, 'cancelled' | 'offline' | 'noSer
 export type TestState =
   | { status: 'ready' | 'cancelled' | 'running' }
   | { status: 'failed'; failure: ShownFailure }
-  | { status: 'measured' | 'unsaved'; result: TestResult };
+  | { status: 'measured' | 'unsaved' | 'saved'; result: TestResult };
 
 export interface SpeedTest {
   state: TestState;
@@ -54,13 +54,18 @@ export function useSpeedTest(): SpeedTest {
     }, []),
   );
 
+  // Only after a render, by when the guard around an unsaved result has let go.
+  useEffect(() => {
+    if (state.status === 'saved') router.replace(`/results/${state.result.id}`);
+  }, [state]);
+
   async function save(result: TestResult): Promise<void> {
     try {
       await saveResult(result);
     } catch {
       return setState({ status: 'unsaved', result });
     }
-    if (focused.current) return router.replace(`/results/${result.id}`);
+    if (focused.current) return setState({ status: 'saved', result });
     live.setState(null, true);
     setState({ status: 'ready' });
   }

@@ -1,1 +1,30 @@
-export default {} as const;
+export default {
+  title: 'Device Information',
+  subtitle: 'System and battery',
+  system: 'System',
+  model: 'Model',
+  chipset: 'Chipset',
+  osVersion: 'OS version',
+  build: 'Build',
+  battery: 'Battery',
+  level: 'Level',
+  power: 'Charging state',
+  powerStates: {
+    unplugged: 'Not charging',
+    charging: 'Charging',
+    full: 'Full, plugged in',
+    held: 'Plugged in, charging paused',
+  },
+  temperature: 'Temperature',
+  celsius: '{{degrees}} °C',
+  drain: {
+    label: 'Drain per hour',
+    measuring: 'Measuring…',
+    pluggedIn: 'Measuring once unplugged',
+    basis: 'Measured over {{time}} on battery in this session.',
+    waiting: 'The drain shows once the level has fallen twice on battery, 5 minutes or more apart.',
+  },
+  snapshots:
+    'A snapshot is saved on this device when you open this screen and when the level or charging state changes. Export them in Settings.',
+  saveFailed: 'The snapshot could not be saved',
+} as const;

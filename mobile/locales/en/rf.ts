@@ -1,1 +1,41 @@
-export default {} as const;
+export default {
+  title: 'RF Information',
+  subtitle: 'Refreshes every 2 s',
+  readFailed: 'The radio could not be read',
+  serving: 'Serving cell',
+  fields: {
+    rat: 'RAT',
+    band: 'Band',
+    earfcn: 'EARFCN',
+    pci: 'PCI',
+    tac: 'TAC',
+    cellId: 'Cell ID',
+    rsrp: 'RSRP',
+    rsrq: 'RSRQ',
+    sinr: 'SINR',
+    rssi: 'RSSI',
+  },
+  old: {
+    title: 'Old reading',
+    message: 'The modem measured this {{age}} ago and has sent nothing newer.',
+  },
+  noCell: {
+    title: 'No serving cell',
+    message: 'The phone reports none. Check that it has a SIM and that airplane mode is off.',
+  },
+  neighbours: {
+    title: 'Neighbour cells',
+    none: 'The phone reports no neighbour cells.',
+    row: 'PCI {{pci}}, EARFCN {{earfcn}}, RSRP {{rsrp}}, RSRQ {{rsrq}}',
+  },
+  obstacles: {
+    unsupported: 'Only Android phones give apps cell data. Speed tests still run.',
+    phoneState: 'The Phone permission is missing.',
+    fineLocation: 'The precise location permission is missing.',
+    locationOff: 'Location is switched off. Turn it on in the system’s quick settings.',
+  },
+  why: 'Android gives cell data only with both permissions, and with location on.',
+  allow: 'Allow Access',
+  openSystem: 'Open System Settings',
+  askFailed: 'The permissions could not be asked for: {{reason}}',
+} as const;

@@ -27,6 +27,12 @@ export default {
     message: 'Free some storage and save it again. It is lost if you leave this screen.',
     action: 'Save Again',
   },
+  discard: {
+    title: 'Leave without saving the result?',
+    message: 'It will be lost.',
+    confirm: 'Leave',
+    keep: 'Stay',
+  },
   nothingSaved: '{{advice}} Nothing was saved.',
   failure: {
     unreachable: {

@@ -1,0 +1,1 @@
+export { SavedRecordingScreen as default } from '@/features/engineering/SavedRecordingScreen';

@@ -1,0 +1,1 @@
+export { EngineeringScreen as default } from '@/features/engineering/EngineeringScreen';

@@ -1,0 +1,1 @@
+export { RfScreen as default } from '@/features/rf/RfScreen';

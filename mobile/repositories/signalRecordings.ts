@@ -1,0 +1,85 @@
+import { systemClock } from '@gaugelark/core/clock';
+import { SignalRecorder, type SignalRig } from '@gaugelark/core/rf/signalRecorder';
+import { hasEnded } from '@gaugelark/core/sessions/sessionRecords';
+import { openDriveStore } from '@gaugelark/core/storage/driveStore';
+import type { SessionList } from '@gaugelark/core/storage/sessionStore';
+import { keepScreenAwake } from '@/services/keepAwake';
+import { keyValueStore } from '@/services/keyValueStore';
+import { readNetwork, readRf } from '@/services/radio';
+import { claimRecording } from '@/services/recordingClaim';
+import { beginSession, listSessions, readSession, sessionStore } from './sessions';
+
+/** Recordings of this app that are starting or have not let go yet. */
+let openCount = 0;
+
+export interface SignalRecording {
+  /** Keeps what the store refuses, so that calling it again repeats the write. */
+  stop(): Promise<void>;
+  /** Stops, and gives up whatever the store still refuses. */
+  close(): Promise<void>;
+}
+
+const readConditions: SignalRig['readConditions'] = async () => {
+  const [network, rf] = await Promise.all([readNetwork(), readRf().catch(() => null)]);
+  return { ...network, cell: rf?.available ? rf.reading : null };
+};
+
+/** Starts an engineering session. Null while this browser is recording something else. */
+export async function startSignalRecording(
+  onChange: SignalRig['onChange'],
+): Promise<SignalRecording | null> {
+  let recorder: SignalRecorder | undefined;
+  const releaseClaim = await claimRecording(() => void close());
+  if (!releaseClaim) return null;
+  openCount += 1;
+  const holds = [releaseClaim, keepScreenAwake(), () => void (openCount -= 1)];
+  const letGo = (): void => holds.splice(0).forEach((release) => release());
+  async function close(): Promise<void> {
+    if (holds.length > 0) await recorder?.stop();
+    letGo();
+  }
+
+  try {
+    const { session, owner } = await beginSession({ kind: 'engineering', workOrderId: null });
+    const rig: SignalRig = {
+      clock: systemClock,
+      wallMs: Date.now,
+      readConditions,
+      store: openDriveStore(keyValueStore, session.id, owner),
+      onChange(status) {
+        if (status.phase === 'finished') letGo();
+        onChange(status);
+      },
+    };
+    const started = (recorder = new SignalRecorder(rig, session, owner?.memberId ?? null));
+    started.start();
+    return { stop: () => started.stop(), close };
+  } catch (error) {
+    letGo();
+    throw error;
+  }
+}
+
+/** A recording that a kill or a reload cut off ended with its last sample. */
+async function endAbandoned(id: string): Promise<void> {
+  const stored = await readSession(id);
+  if (!stored || hasEnded(stored.session)) return;
+  const { session, samples, owner } = stored;
+  const endedAt = samples.at(-1)?.ts ?? session.startedAt;
+  await sessionStore.save({ ...session, state: 'stopped', endedAt }, owner);
+}
+
+async function listAll(): Promise<SessionList> {
+  const { sessions, ...counts } = await listSessions();
+  return { ...counts, sessions: sessions.filter(({ session }) => session.kind === 'engineering') };
+}
+
+/** The engineering sessions, newest first. Those that nothing records any more are ended first. */
+export async function listSignalRecordings(): Promise<SessionList> {
+  const list = await listAll();
+  const unended = list.sessions.filter(({ session }) => !hasEnded(session));
+  const release = unended.length > 0 && openCount === 0 && (await claimRecording(() => {}));
+  if (!release) return list;
+  await Promise.all(unended.map(({ session }) => endAbandoned(session.id))).finally(release);
+  return listAll();
+}
