@@ -75,7 +75,8 @@ export class SimulatedPhone {
   private cell(second: number) {
     const level = (at: number) => -98 + Math.round(20 * Math.sin(second / 90 + at));
     const neighbours = Array.from({ length: this.setup.neighbourCount ?? 6 }, (_, at) => ({
-      pci: 100 + at * 31,
+      // They come and go, as they do at speed.
+      pci: 100 + ((at * 31 + Math.floor(second / 20)) % 400),
       earfcn: 1300,
       rsrp: level(at) - 10,
       rsrq: -14,
