@@ -57,6 +57,10 @@ function isPublic(address: Address): boolean {
   );
 }
 
+export function isPublicAddress(address: string): boolean {
+  return destinationsOf(ipaddr.parse(address)).every(isPublic);
+}
+
 function refusalOf(address: Address, reach: Reach): string | null {
   const isAmong = (others: readonly string[]): boolean =>
     others.some((other) => ipaddr.process(other).toString() === address.toString());
@@ -75,7 +79,7 @@ export function judgeAddress(address: string, reach: Reach): Verdict {
   return {
     refusal: refusal && `${address} is ${refusal}`,
     private: destinations.every((each) => PRIVATE.includes(each.range())),
-    secret: refusal !== null && !reach.local && !destinations.every(isPublic),
+    secret: refusal !== null && !reach.local && !isPublicAddress(address),
   };
 }
 

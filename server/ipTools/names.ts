@@ -14,24 +14,23 @@ const MEANINGS: Record<string, string> = {
   ESERVFAIL: 'the DNS server failed',
   EREFUSED: 'the DNS server refused the query',
 };
-/** Names that no public DNS holds: single labels, and the suffixes of private networks. */
-const INTERNAL_NAME =
-  /^[^.]+$|\.(?:internal|local|localdomain|localhost|lan|home|corp|intranet|private|consul|svc|arpa)$/i;
-/** Each costs two more queries to check, so one lookup cannot set off hundreds. */
+/** What leads up to the domain in a name such as `_dmarc.example.org` or `a._domainkey.example.org`. */
+const SERVICE_LABELS = /^(?:.*\.)?_[^.]*\./;
+/** Each costs up to four more queries to check, so one lookup cannot set off hundreds. */
 const MAX_CHECKED_HOSTS = 20;
 
 const codeOf = (error: unknown): string => String((error as NodeJS.ErrnoException).code);
 const isAbsence = (code: string): boolean => code === 'ENOTFOUND' || code === 'ENODATA';
 
-function dnsFailure(name: string, code: string): ToolFailure {
-  const meaning = MEANINGS[code] ?? 'the resolver gave an error';
-  return new ToolFailure(`DNS lookup of ${name} failed: ${meaning} (${code})`);
-}
-
 /** `absence` is the resolver's code for why there are none. */
 interface Addresses {
   found: string[];
   absence: string;
+}
+
+export interface NameReach extends Reach {
+  /** The operator named a DNS server with a public address, which holds no internal names. */
+  publicDns: boolean;
 }
 
 export interface Target {
@@ -43,7 +42,7 @@ export interface Target {
 export class Names {
   constructor(
     private readonly resolve: Resolve,
-    private readonly reach: Reach,
+    private readonly reach: NameReach,
     private readonly signal: AbortSignal,
   ) {}
 
@@ -63,11 +62,11 @@ export class Names {
     const startedMs = performance.now();
     const answer = await this.resolve(name, type, this.signal).catch(codeOf);
     const ms = performance.now() - startedMs;
-    if (typeof answer === 'string' && !isAbsence(answer)) throw dnsFailure(name, answer);
-    if (await this.isSecret(name)) throw dnsFailure(name, 'ENOTFOUND');
-    if (typeof answer === 'string') throw dnsFailure(name, answer);
+    if (typeof answer === 'string' && !isAbsence(answer)) throw this.failure(name, answer);
+    if (await this.isSecret(name)) throw this.failure(name, 'ENOTFOUND');
+    if (typeof answer === 'string') throw this.failure(name, answer);
     const records = await this.visibleRecords(answer, type);
-    if (records.length === 0) throw dnsFailure(name, 'ENODATA');
+    if (records.length === 0) throw this.failure(name, 'ENODATA');
     return { records, ms };
   }
 
@@ -84,20 +83,30 @@ export class Names {
     return !judgeAddress(address, this.reach).secret;
   }
 
-  private hides(name: string, found: string[]): boolean {
-    if (this.reach.local || found.some((address) => this.shows(address))) return false;
-    return found.length > 0 || INTERNAL_NAME.test(name);
-  }
-
+  /**
+   * Only its addresses show that a name is not internal. So a name without any is secret too,
+   * unless a public resolver knows it or it holds the service records of a visible domain.
+   */
   private async isSecret(name: string): Promise<boolean> {
-    return !this.reach.local && this.hides(name, (await this.addressesOf(name)).found);
+    if (this.reach.local) return false;
+    const { found } = await this.addressesOf(name);
+    if (found.length > 0) return !found.some((address) => this.shows(address));
+    if (this.reach.publicDns) return false;
+    return !SERVICE_LABELS.test(name) || this.isSecret(name.replace(SERVICE_LABELS, ''));
   }
 
   private async visibleAddresses(name: string): Promise<string[]> {
     const { found, absence } = await this.addressesOf(name);
-    if (this.hides(name, found)) throw dnsFailure(name, 'ENOTFOUND');
-    if (found.length === 0) throw dnsFailure(name, absence);
-    return found.filter((address) => this.shows(address));
+    const visible = found.filter((address) => this.shows(address));
+    if (visible.length > 0) return visible;
+    const mayKnow = found.length === 0 && (this.reach.local || this.reach.publicDns);
+    throw this.failure(name, mayKnow ? absence : 'ENOTFOUND');
+  }
+
+  private failure(name: string, code: string): ToolFailure {
+    const meaning = MEANINGS[code] ?? 'the resolver gave an error';
+    const doubt = isAbsence(code) && !this.reach.local ? ', or none that this server may show' : '';
+    return new ToolFailure(`DNS lookup of ${name} failed: ${meaning}${doubt} (${code})`);
   }
 
   /** IPv4 first, since many servers have no IPv6 route. */
@@ -108,7 +117,7 @@ export class Names {
     const codes = answers.filter((answer) => typeof answer === 'string');
     const found = answers.filter((answer) => typeof answer !== 'string').flat();
     const fault = codes.find((code) => !isAbsence(code));
-    if (found.length === 0 && fault !== undefined) throw dnsFailure(name, fault);
+    if (found.length === 0 && fault !== undefined) throw this.failure(name, fault);
     return { found: found.map(({ value }) => value), absence: codes[0] ?? 'ENODATA' };
   }
 }

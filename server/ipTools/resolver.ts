@@ -1,5 +1,6 @@
 import { Resolver } from 'node:dns/promises';
 import type { RecordType } from '@gaugelark/core/ipTools/limits';
+import { isPublicAddress } from './addressPolicy';
 
 export interface DnsRecord {
   /** An address, a host name or a text, as the type has it. */
@@ -34,4 +35,9 @@ export function dnsResolver(server: string | null): Resolve {
     signal.addEventListener('abort', cancel);
     return query(resolver, name, type).finally(() => signal.removeEventListener('abort', cancel));
   };
+}
+
+/** `server` is `address:port`. The system's own DNS server is never taken for a public one. */
+export function isPublicServer(server: string | null): boolean {
+  return server !== null && isPublicAddress(server.replace(/^\[|\]?:\d+$/g, ''));
 }

@@ -1,12 +1,16 @@
 import { once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
-import type { RecordType } from '@gaugelark/core/ipTools/limits';
+import { RECORD_TYPES, type RecordType } from '@gaugelark/core/ipTools/limits';
+import { RUN_PATH } from '@gaugelark/core/ipTools/protocol';
+import { spoil, spoiling } from '@gaugelark/core/testing/spoil';
+import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { TOOL_LIMITS } from './allowance';
 import { SYSTEM_PROBERS, type Probers } from './probers';
 import { runProgram } from './programs';
-import { openPort } from './testing/loopback';
-import { startToolServer } from './testing/toolServer';
+import { dnsResolver } from './resolver';
+import { openPort, startDnsServer } from './testing/loopback';
+import { startToolServer, ZONE } from './testing/toolServer';
 
 const ping = (host: string) => ({ tool: 'ping', host, count: 2 }) as const;
 const scan = (host: string, ports = [80]) => ({ tool: 'portscan', host, ports }) as const;
@@ -64,6 +68,20 @@ it('probes nothing for a request that it refuses', async () => {
   expect(probed).toEqual([]);
 });
 
+it('answers seeded bad requests without a fault', async () => {
+  const { url } = await startToolServer({ local: true });
+  const trace = { tool: 'traceroute', host: 'loop.test', maxHops: 2 };
+  const requests = [ping('loop.test'), trace, dns('www.test', 'MX'), scan('loop.test')];
+  const cases = fc.tuple(fc.constantFrom<object>(...requests), spoiling);
+  for (const [request, [path, odd]] of fc.sample(cases, { seed: 5, numRuns: 300 })) {
+    const body = JSON.stringify(spoil(request, path, odd));
+    const headers = { 'content-type': 'application/json' };
+    const reply = await fetch(url + RUN_PATH, { method: 'POST', headers, body });
+    expect(reply.status, body).toBeLessThan(500);
+    expect(await reply.text(), body).toMatch(reply.ok ? /"type":"end"/ : /^{"message":/);
+  }
+});
+
 it('opens public addresses to everyone, and listed ranges to members', async () => {
   const { run, probed } = await startToolServer({ open: true, privateRanges: ['10.0.0.0/24'] });
   await run({ ...scan('www.test'), confirmed: true }, null);
@@ -77,6 +95,7 @@ it.each([
   [dns('www.test', 'AAAA'), ['AAAA 2600::1']],
   [dns('www.test', 'MX'), ['MX 5 www.test']],
   [dns('www.test', 'TXT'), ['TXT "one two"']],
+  [dns('one._domainkey.www.test', 'TXT'), ['TXT "key"']],
   [dns('alias.test', 'CNAME'), ['CNAME www.test']],
 ])('shows the public answers to %o', async (request, records) => {
   const ran = await (await startToolServer()).run(request);
@@ -86,14 +105,28 @@ it.each([
 
 it('answers for an internal name as for one that does not exist', async () => {
   const { run } = await startToolServer();
-  for (const type of ['A', 'MX', 'TXT'] as const) {
+  const withoutAddress = ['note.www.test', 'mail.www.test', 'link.www.test', '_key.db.test'];
+  for (const request of [ping, ...RECORD_TYPES.map((type) => (name: string) => dns(name, type))]) {
     const about = async (name: string) =>
-      JSON.stringify(await run(dns(name, type))).replaceAll(name, '');
+      JSON.stringify(await run(request(name))).replaceAll(name, '');
     const absent = await about('absent.test');
     expect(absent).toContain('ENOTFOUND');
-    expect([await about('db.test'), await about('note.internal')]).toEqual([absent, absent]);
+    for (const name of ['db.test', 'note.internal', ...withoutAddress]) {
+      expect(await about(name), name).toBe(absent);
+    }
   }
 });
+
+it.each([{ local: true }, { dnsServer: '8.0.0.53:53' }, { dnsServer: '[2600::53]:53' }])(
+  'shows a name that has no address with %o',
+  async (options) => {
+    // The public resolver is only named. Every query goes to this one.
+    const own = await startDnsServer(ZONE);
+    onTestFinished(own.stop);
+    const { run } = await startToolServer({ ...options, resolve: dnsResolver(own.address) });
+    expect((await run(dns('mail.www.test', 'MX'))).lines).toContain('MX 5 www.test');
+  },
+);
 
 it('scans ten ports at once, and prints them in order', async () => {
   let [now, most] = [0, 0];

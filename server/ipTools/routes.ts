@@ -14,7 +14,7 @@ import { machineAddresses } from '../machineAddresses';
 import { Places, TOOL_LIMITS, type Caller, type ToolLimits } from './allowance';
 import { eventWriter, lifetimeOf } from './eventStream';
 import { SYSTEM_PROBERS, type Probers } from './probers';
-import { dnsResolver, type Resolve } from './resolver';
+import { dnsResolver, isPublicServer, type Resolve } from './resolver';
 import { runTool } from './run';
 import type { IpToolsSettings } from './settings';
 
@@ -79,6 +79,7 @@ function limitRate(app: FastifyInstance, limits: ToolLimits, local: boolean): Pr
 export async function ipToolsRoutes(app: FastifyInstance, options: IpToolsOptions): Promise<void> {
   const { local, probers = SYSTEM_PROBERS, limits = TOOL_LIMITS } = options;
   const resolve = options.resolve ?? dnsResolver(options.dnsServer);
+  const publicDns = isPublicServer(options.dnsServer);
   const places = new Places(limits.atOnce);
 
   app.setValidatorCompiler(validatorCompiler);
@@ -95,7 +96,7 @@ export async function ipToolsRoutes(app: FastifyInstance, options: IpToolsOption
     async (request, reply) => {
       const caller = callerOf(request);
       const privateRanges = caller.trusted ? options.privateRanges : [];
-      const reach = { local, privateRanges, ownAddresses: machineAddresses() };
+      const reach = { local, privateRanges, publicDns, ownAddresses: machineAddresses() };
       const release = places.take(caller);
       const signal = lifetimeOf(reply, limits.deadlineMs);
       const emit = eventWriter(reply);

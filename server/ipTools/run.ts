@@ -9,7 +9,7 @@ import type { ToolRequest } from '@gaugelark/core/ipTools/request';
 import { Refusal } from '../api/refusal';
 import { maskSecrets, type Reach } from './addressPolicy';
 import { ToolFailure } from './failures';
-import { Names } from './names';
+import { Names, type NameReach } from './names';
 import type { Probers } from './probers';
 import type { Resolve } from './resolver';
 import { lookUp, ping, scanPorts, traceroute, type ToolContext } from './tools';
@@ -17,7 +17,7 @@ import { lookUp, ping, scanPorts, traceroute, type ToolContext } from './tools';
 export interface RunContext {
   resolve: Resolve;
   probers: Probers;
-  reach: Reach;
+  reach: NameReach;
   signal: AbortSignal;
   emit(event: ToolEvent): void;
 }

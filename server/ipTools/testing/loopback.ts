@@ -5,6 +5,15 @@ import packet, { type Answer } from 'dns-packet';
 
 const NO_SUCH_NAME = 3;
 
+/** An alias is followed, as a recursive resolver does. */
+function answersFor(zone: Answer[], name: string, type: string): Answer[] {
+  return zone.flatMap((record) => {
+    if (record.name !== name) return [];
+    if (record.type === type) return [record];
+    return record.type === 'CNAME' ? [record, ...answersFor(zone, record.data, type)] : [];
+  });
+}
+
 /** A DNS server that knows these records and forwards nothing. */
 export async function startDnsServer(zone: Answer[]) {
   const socket = createSocket('udp4');
@@ -15,7 +24,7 @@ export async function startDnsServer(zone: Answer[]) {
     asked.push(`${type} ${name}`);
     const named = zone.filter((record) => record.name === name);
     const flags = packet.RECURSION_AVAILABLE | (named.length > 0 ? 0 : NO_SUCH_NAME);
-    const answers = named.filter((record) => record.type === type);
+    const answers = answersFor(zone, name, type);
     const reply = packet.encode({ type: 'response', id, flags, questions, answers });
     socket.send(reply, from.port, from.address);
   });

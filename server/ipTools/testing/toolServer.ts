@@ -7,7 +7,7 @@ import { replyWithError } from '../../http/errors';
 import { ipToolsRoutes, type IpToolsOptions } from '../routes';
 import { startDnsServer } from './loopback';
 
-const ZONE: Parameters<typeof startDnsServer>[0] = [
+export const ZONE: Parameters<typeof startDnsServer>[0] = [
   { name: 'loop.test', type: 'A', data: '127.0.0.1' },
   { name: 'www.test', type: 'A', data: '8.0.0.1' },
   { name: 'www.test', type: 'A', data: '10.0.0.7' },
@@ -19,6 +19,12 @@ const ZONE: Parameters<typeof startDnsServer>[0] = [
   { name: 'db.test', type: 'A', data: '10.0.0.5' },
   { name: 'db.test', type: 'TXT', data: 'secret' },
   { name: 'note.internal', type: 'TXT', data: 'secret' },
+  { name: 'note.www.test', type: 'TXT', data: 'secret' },
+  { name: 'mail.www.test', type: 'MX', data: { preference: 5, exchange: 'www.test' } },
+  { name: 'www.test', type: 'MX', data: { preference: 7, exchange: 'note.www.test' } },
+  { name: 'link.www.test', type: 'CNAME', data: 'note.www.test' },
+  { name: '_key.db.test', type: 'TXT', data: 'secret' },
+  { name: 'one._domainkey.www.test', type: 'TXT', data: 'key' },
 ];
 
 /** The plugin, with its own DNS server. Unless told otherwise, it only notes what it would probe. */
@@ -58,5 +64,5 @@ export async function startToolServer(options: Partial<IpToolsOptions> = {}) {
     const { lines, ended } = start(...args);
     return { ...(await ended), lines };
   }
-  return { start, run, probed, asked: dns.asked };
+  return { url, start, run, probed, asked: dns.asked };
 }
