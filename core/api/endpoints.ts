@@ -107,7 +107,7 @@ export const ENDPOINTS = {
     reply: z.array(plannedCampaignSchema),
   },
   createCampaign: {
-    summary: 'Create a campaign with its test sequence',
+    summary: 'Create a campaign with its test sequence. Safe to repeat with the same id',
     method: 'POST',
     path: '/campaigns',
     access: 'manager',
@@ -130,7 +130,7 @@ export const ENDPOINTS = {
     reply: z.array(workOrderSchema),
   },
   createWorkOrder: {
-    summary: 'Create an open work order',
+    summary: 'Create an open work order. Safe to repeat with the same id',
     method: 'POST',
     path: '/work-orders',
     access: 'manager',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FIELD_RULES } from '../records/fieldRules';
 import { emailSchema, memberSchema } from '../records/member';
 
 export const CODE_LIFETIME_MINUTES = 10;
@@ -9,7 +10,7 @@ export const codeVerificationSchema = codeRequestSchema.extend({
   code: z
     .string()
     .overwrite((text) => text.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'must be the 6 digits that were sent'),
+    .regex(/^\d{6}$/, FIELD_RULES.code),
 });
 
 /** Where codes go on this server. It says nothing about the address. */

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { canonicalHost } from '../address/serverAddress';
-import { idSchema } from './fields';
+import { FIELD_RULES, MAX_DESCRIPTION_LENGTH } from './fieldRules';
+import { draftIdSchema, idSchema } from './fields';
 import { MAX_SEQUENCE_STEPS, sequenceStepSchema, testSequenceSchema } from './testSequence';
 import { daySchema, nameSchema } from './typedFields';
-
-export const MAX_DESCRIPTION_LENGTH = 2000;
 
 export const campaignSchema = z.object({
   id: idSchema,
@@ -13,8 +12,8 @@ export const campaignSchema = z.object({
   description: z
     .string()
     .trim()
-    .max(MAX_DESCRIPTION_LENGTH, `must be at most ${MAX_DESCRIPTION_LENGTH} characters`)
-    .refine((text) => !text.includes('\0'), 'must not contain a NUL character'),
+    .max(MAX_DESCRIPTION_LENGTH, FIELD_RULES.descriptionLength)
+    .refine((text) => !text.includes('\0'), FIELD_RULES.noNul),
   startDate: daySchema,
   endDate: daySchema,
   sequenceId: idSchema,
@@ -29,12 +28,13 @@ export type PlannedCampaign = z.infer<typeof plannedCampaignSchema>;
 /** A step whose target, if it has one, is a host. */
 export const stepDraftSchema = sequenceStepSchema.refine(
   ({ target }) => target === null || canonicalHost(target) !== null,
-  { path: ['target'], error: 'must be a host name or IP address' },
+  { path: ['target'], error: FIELD_RULES.host },
 );
 
 export const campaignDraftSchema = campaignSchema
   .pick({ name: true, description: true, startDate: true, endDate: true })
   .extend({
+    id: draftIdSchema,
     sequence: z.object({
       name: nameSchema,
       steps: z.array(stepDraftSchema).min(1).max(MAX_SEQUENCE_STEPS),
@@ -43,6 +43,6 @@ export const campaignDraftSchema = campaignSchema
   })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
-    error: 'must not be before the start date',
+    error: FIELD_RULES.dateOrder,
   });
 export type CampaignDraft = z.infer<typeof campaignDraftSchema>;

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+/** Made by the sender of a draft, so that sending it again creates nothing more. */
+export const draftIdSchema = z.uuid().optional();
 export const instantSchema = z.iso.datetime();
 export const latSchema = z.number().min(-90).max(90).nullable();
 export const lonSchema = z.number().min(-180).max(180).nullable();

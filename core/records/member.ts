@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FIELD_RULES } from './fieldRules';
 import { idSchema } from './fields';
 
 export const ROLES = ['engineer', 'manager'] as const;
@@ -7,8 +8,8 @@ export const ROLES = ['engineer', 'manager'] as const;
 export const emailSchema = z
   .string()
   .overwrite((text) => text.replace(/\s/g, '').toLowerCase())
-  .max(254, { abort: true })
-  .regex(z.regexes.email, 'must be an email address, such as name@example.com');
+  .max(254, { error: FIELD_RULES.email, abort: true })
+  .regex(z.regexes.email, FIELD_RULES.email);
 
 export const memberSchema = z.object({
   userId: idSchema,

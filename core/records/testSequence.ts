@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { OPTION_RANGES } from '../speedtest/options';
+import { FIELD_RULES } from './fieldRules';
 import { idSchema, labelSchema } from './fields';
 
 export const STEP_TYPES = ['speed', 'ping', 'dns', 'idle'] as const;
@@ -13,23 +14,23 @@ export const sequenceStepSchema = z
     /** For a speed step, the seconds of each direction. */
     durationS: z.int().min(1).max(3600),
     /** A host for the server to ping or look up. Without one, a ping goes from the phone. */
-    target: z.string().min(1).max(253).nullable(),
+    target: z.string().min(1).max(253, FIELD_RULES.host).nullable(),
   })
   .refine(
     ({ type, durationS }) =>
       type !== 'speed' || (durationS >= SPEED_SECONDS.min && durationS <= SPEED_SECONDS.max),
     {
       path: ['durationS'],
-      error: `A speed step takes ${SPEED_SECONDS.min} to ${SPEED_SECONDS.max} seconds`,
+      error: FIELD_RULES.speedSeconds,
     },
   )
   .refine(({ type, target }) => type !== 'dns' || target !== null, {
     path: ['target'],
-    error: 'A dns step needs a host to look up',
+    error: FIELD_RULES.hostNeeded,
   })
   .refine(({ type, target }) => type === 'ping' || type === 'dns' || target === null, {
     path: ['target'],
-    error: 'Only ping and dns steps take a host',
+    error: FIELD_RULES.hostUnwanted,
   });
 export type SequenceStep = z.infer<typeof sequenceStepSchema>;
 

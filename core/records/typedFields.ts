@@ -1,13 +1,12 @@
 import { z } from 'zod';
-
-export const MAX_NAME_LENGTH = 200;
+import { FIELD_RULES, MAX_NAME_LENGTH } from './fieldRules';
 
 /** One line that a person typed, without the spaces around it. */
 export const nameSchema = z
   .string()
   .trim()
-  .min(1, 'must not be empty')
-  .max(MAX_NAME_LENGTH, `must be at most ${MAX_NAME_LENGTH} characters`)
-  .refine((text) => !/[\x00-\x1f\x7f]/.test(text), 'must be one line of text');
+  .min(1, FIELD_RULES.notEmpty)
+  .max(MAX_NAME_LENGTH, FIELD_RULES.nameLength)
+  .refine((text) => !/[\x00-\x1f\x7f]/.test(text), FIELD_RULES.oneLine);
 
-export const daySchema = z.iso.date('must be a date, such as 2030-01-31');
+export const daySchema = z.iso.date(FIELD_RULES.date);

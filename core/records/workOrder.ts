@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './fields';
+import { draftIdSchema, idSchema } from './fields';
 import { daySchema, nameSchema } from './typedFields';
 
 export const WORK_ORDER_TYPES = ['inbuilding', 'drive'] as const;
@@ -28,12 +28,14 @@ export const workOrderSchema = z.object({
 });
 export type WorkOrder = z.infer<typeof workOrderSchema>;
 
-export const workOrderDraftSchema = workOrderSchema.pick({
-  campaignId: true,
-  title: true,
-  siteName: true,
-  type: true,
-  assigneeId: true,
-  dueDate: true,
-});
+export const workOrderDraftSchema = workOrderSchema
+  .pick({
+    campaignId: true,
+    title: true,
+    siteName: true,
+    type: true,
+    assigneeId: true,
+    dueDate: true,
+  })
+  .extend({ id: draftIdSchema });
 export type WorkOrderDraft = z.infer<typeof workOrderDraftSchema>;

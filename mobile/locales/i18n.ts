@@ -7,6 +7,7 @@ import device from './en/device';
 import drive from './en/drive';
 import engineering from './en/engineering';
 import feedback from './en/feedback';
+import fields from './en/fields';
 import history from './en/history';
 import home from './en/home';
 import inBuilding from './en/inBuilding';
@@ -32,6 +33,7 @@ const en = {
   drive,
   engineering,
   feedback,
+  fields,
   history,
   home,
   inBuilding,

@@ -8,6 +8,7 @@ export interface Services {
   db: Database;
   /** Null when the operator has set up no way to send codes. */
   courier: Courier | null;
+  memberMegabytes: number;
 }
 
 type Sender<Name extends EndpointName> = (typeof ENDPOINTS)[Name]['access'] extends 'anyone'

@@ -6,6 +6,8 @@ import type { RawCall, RawReply } from './answer';
 export interface ApiSettings {
   database: DatabaseLocation;
   delivery: CodeDelivery | null;
+  /** The most that one member may store, where the operator has chosen it. */
+  memberMegabytes?: number;
 }
 
 /** What the main thread can ask of the API's thread. Each waits until the database is open. */

@@ -1,13 +1,15 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { openDatabase } from '../database/open';
+import { DEFAULT_MEMBER_MEGABYTES } from '../organisations/storageLimit';
 import { createCourier } from '../signIn/courier';
 import { findCaller } from '../signIn/tokens';
 import { answer } from './answer';
 import type { ApiSettings, JobOrder, JobReport, Jobs } from './messages';
 
-async function start({ database, delivery }: ApiSettings): Promise<Jobs> {
+async function start(settings: ApiSettings): Promise<Jobs> {
+  const { database, delivery, memberMegabytes = DEFAULT_MEMBER_MEGABYTES } = settings;
   const db = await openDatabase(database);
-  const services = { db, courier: delivery && createCourier(delivery) };
+  const services = { db, courier: delivery && createCourier(delivery), memberMegabytes };
   return {
     ready: async () => {},
     authenticate: (authorization) => findCaller(db, authorization),

@@ -5,6 +5,7 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { rowBytes } from '../organisations/storageLimit';
 import { issueToken } from '../signIn/tokens';
 import { apiClient } from '../testing/apiClient';
 import { describeOnEachDatabase } from '../testing/backend';
@@ -72,6 +73,17 @@ describeOnEachDatabase((newDatabase, engine) => {
       { status: 'deleted' },
       { status: 'stored' },
     ]);
+  });
+
+  it("counts the first release's records and plans as their member's storage", async () => {
+    const { db } = await serveFrozen(await newDatabase());
+    const records = await db.selectFrom('records').select('json').execute();
+    const plans = await db.selectFrom('floorPlans').select('jpeg').execute();
+    const members = await db.selectFrom('members').select('storedBytes').execute();
+    const sizes = [...records.map(({ json }) => json), ...plans.map(({ jpeg }) => jpeg.length)];
+    expect(members.reduce((sum, { storedBytes }) => sum + storedBytes, 0)).toBe(
+      sizes.reduce<number>((sum, size) => sum + rowBytes(size), 0),
+    );
   });
 
   it('is set up once when several processes start on it together', async () => {

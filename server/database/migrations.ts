@@ -92,4 +92,19 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       jpeg bytea not null,
       primary key (org_id, session_id))`,
   ],
+  [
+    `alter table sign_in_codes rename column address_hash to request_hash`,
+    `alter table sign_in_codes add column address_hash text not null default ''`,
+    `alter table sign_in_codes add column tries_elsewhere integer not null default 0`,
+    `update sign_in_codes set address_hash = request_hash`,
+    `create index sign_in_codes_by_address on sign_in_codes (address_hash)`,
+
+    `alter table members add column stored_bytes double precision not null default 0`,
+    `update members set stored_bytes = used.bytes from (
+      select user_id, sum(300 + coalesce(size, 0)) as bytes from (
+        select user_id, octet_length(json) as size from records
+        union all select user_id, octet_length(jpeg) from floor_plans) as sizes
+      group by user_id) as used
+      where used.user_id = members.user_id`,
+  ],
 ];

@@ -3,7 +3,7 @@ import type { Campaign } from '@gaugelark/core/records/campaign';
 import type { Feedback } from '@gaugelark/core/records/feedback';
 import type { Member } from '@gaugelark/core/records/member';
 import type { WorkOrder } from '@gaugelark/core/records/workOrder';
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 /** SQLite has no booleans. */
 type Flag = 0 | 1;
@@ -12,13 +12,17 @@ type Flag = 0 | 1;
 export interface Tables {
   schemaVersions: { version: number };
   organisations: { id: string; name: string };
-  members: Member & { removed: Flag };
+  members: Member & { removed: Flag; storedBytes: Generated<number> };
   tokens: { hash: string; userId: string; expiresAtMs: number };
   signInCodes: {
+    /** Of the email address together with the client that asked. */
+    requestHash: string;
     addressHash: string;
     salt: string;
     hash: string;
     tries: number;
+    /** Those of the tries that came from another client. */
+    triesElsewhere: number;
     expiresAtMs: number;
   };
   rateWindows: { keyHash: string; uses: number; expiresAtMs: number };

@@ -5,6 +5,7 @@ import type { Handler } from '../api/handler';
 import { notFound, Refusal } from '../api/refusal';
 import { inTurn } from '../database/inTurn';
 import type { Database, Tables } from '../database/tables';
+import { charge, rowBytes } from './storageLimit';
 
 const FIELDS = ['userId', 'orgId', 'role', 'email'] as const;
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
@@ -36,8 +37,11 @@ export async function enrol(db: Database, orgId: string, draft: MemberDraft): Pr
 export const listMembers: Handler<'listMembers'> = ({ db, caller }) =>
   activeMembers(db).where('orgId', '=', caller.orgId).orderBy('email').execute();
 
-export const addMember: Handler<'addMember'> = ({ db, caller, body }) =>
-  inTurn(db, caller.orgId, (turn) => enrol(turn, caller.orgId, body));
+export const addMember: Handler<'addMember'> = (call) =>
+  inTurn(call.db, call.caller.orgId, async (turn) => {
+    await charge(turn, call, rowBytes(call.body.email));
+    return enrol(turn, call.caller.orgId, call.body);
+  });
 
 export const removeMember: Handler<'removeMember'> = ({ db, caller, params }) =>
   inTurn(db, caller.orgId, async (turn) => {

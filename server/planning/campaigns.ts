@@ -5,6 +5,7 @@ import type { Handler } from '../api/handler';
 import { notFound, Refusal } from '../api/refusal';
 import { inTurn } from '../database/inTurn';
 import type { Database, Tables } from '../database/tables';
+import { insertOnce, requireSame } from './repeats';
 
 function toCampaign(row: Tables['campaigns']): PlannedCampaign {
   const { sequenceJson, createdAtMs, ...campaign } = row;
@@ -37,19 +38,28 @@ export const listCampaigns: Handler<'listCampaigns'> = async ({ db, caller }) =>
   return rows.map(toCampaign);
 };
 
-export const createCampaign: Handler<'createCampaign'> = async ({ db, caller, body }) => {
-  const { sequence, ...details } = body;
-  const row = {
-    ...details,
-    id: randomUUID(),
-    orgId: caller.orgId,
-    sequenceJson: JSON.stringify({ id: randomUUID(), ...sequence }),
-    createdBy: caller.userId,
-    createdAtMs: Date.now(),
-  };
-  await db.insertInto('campaigns').values(row).execute();
-  return toCampaign(row);
-};
+export const createCampaign: Handler<'createCampaign'> = (call) =>
+  inTurn(call.db, call.caller.orgId, async (turn) => {
+    const { orgId, userId } = call.caller;
+    const { id = randomUUID(), sequence, ...details } = call.body;
+    const row = {
+      ...details,
+      id,
+      orgId,
+      sequenceJson: JSON.stringify({ id: randomUUID(), ...sequence }),
+      createdBy: userId,
+      createdAtMs: Date.now(),
+    };
+    if (await insertOnce(turn, call, 'campaigns', row)) return toCampaign(row);
+    const held = toCampaign(
+      await turn.selectFrom('campaigns').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+    );
+    return requireSame('campaign', held, {
+      ...details,
+      orgId,
+      sequence: { ...held.sequence, ...sequence },
+    });
+  });
 
 export const deleteCampaign: Handler<'deleteCampaign'> = ({ db, caller, params }) =>
   inTurn(db, caller.orgId, async (turn) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { WorkOrderStatus } from '@gaugelark/core/records/workOrder';
 import { describe, expect, it } from 'vitest';
 import type { apiClient } from '../testing/apiClient';
@@ -30,6 +31,34 @@ describeBackend((backend) => {
       expect(created).toMatchObject({ ...body, name: 'Süd', createdBy: manager.userId });
       expect(created.sequenceId).toBe(created.sequence.id);
       expect(await manager.twin.call('listCampaigns')).toEqual([created, campaign]);
+    });
+
+    it("lets no other organisation read or change a thing through a draft's id", async () => {
+      const { manager, campaign, order } = await backend.newOrganisation();
+      const other = await backend.newOrganisation();
+      const statuses = await statusesOf(
+        other.manager.attempt('createCampaign', { body: campaignDraft({ id: campaign.id }) }),
+        other.manager.attempt('createWorkOrder', {
+          body: orderDraft(other.campaign.id, { id: order.id }),
+        }),
+      );
+      expect(statuses).toEqual([409, 409]);
+      expect(await manager.call('listCampaigns')).toEqual([campaign]);
+      expect(await manager.call('listWorkOrders')).toEqual([order]);
+    });
+
+    it('creates one campaign and one order from drafts that race their own retries', async () => {
+      const { manager } = await backend.newOrganisation();
+      const id = randomUUID();
+      for (const [name, body] of [
+        ['createCampaign', campaignDraft({ id })],
+        ['createWorkOrder', orderDraft(id, { id })],
+      ] as const) {
+        const replies = [manager, manager.twin].map((client) => client.attempt(name, { body }));
+        const [first, second] = await Promise.all(replies);
+        expect(first).toMatchObject({ status: 200, json: { id } });
+        expect(second).toEqual(first);
+      }
     });
 
     const withStep = (step: object) => ({ sequence: { name: 'S', loop: true, steps: [step] } });

@@ -8,6 +8,7 @@ import { inTurn } from '../database/inTurn';
 import type { Database } from '../database/tables';
 import { activeMembers } from '../organisations/members';
 import { requireCampaign } from './campaigns';
+import { insertOnce, requireSame } from './repeats';
 
 async function findOrders(
   db: Database,
@@ -68,16 +69,15 @@ export const listWorkOrders: Handler<'listWorkOrders'> = ({ db, caller }) => {
   return findOrders(db, role === 'manager' ? { orgId } : { orgId, assigneeId: userId });
 };
 
-export const createWorkOrder: Handler<'createWorkOrder'> = ({ db, caller: { orgId }, body }) =>
-  inTurn(db, orgId, async (turn) => {
-    await requireCampaign(turn, orgId, body.campaignId);
-    await requireAssignee(turn, orgId, body.assigneeId);
-    const id = randomUUID();
-    await turn
-      .insertInto('workOrders')
-      .values({ ...body, id, orgId, status: 'open' })
-      .execute();
-    return readOrder(turn, orgId, id);
+export const createWorkOrder: Handler<'createWorkOrder'> = (call) =>
+  inTurn(call.db, call.caller.orgId, async (turn) => {
+    const { orgId } = call.caller;
+    const { id = randomUUID(), ...details } = call.body;
+    await requireCampaign(turn, orgId, details.campaignId);
+    await requireAssignee(turn, orgId, details.assigneeId);
+    await insertOnce(turn, call, 'workOrders', { ...details, id, orgId, status: 'open' });
+    const [held] = await findOrders(turn, { orgId, id });
+    return requireSame('work order', held, details);
   });
 
 export const assignWorkOrder: Handler<'assignWorkOrder'> = ({ db, caller, params, body }) =>

@@ -1,26 +1,34 @@
+import { sql } from 'kysely';
 import type { Handler } from '../api/handler';
 import { notFound, Refusal } from '../api/refusal';
 import { inTurn } from '../database/inTurn';
+import { charge, rowBytes } from '../organisations/storageLimit';
 import { findHeld, isAnothers } from '../sync/held';
 
-const notYours = (): Refusal => new Refusal(403, 'This session belongs to another member');
-
-export const uploadFloorPlan: Handler<'uploadFloorPlan'> = ({ db, caller, params, body }) =>
-  inTurn(db, caller.orgId, async (turn) => {
-    const { orgId, userId } = caller;
-    const sessions = await findHeld(turn, orgId, 'session', [params.id]);
-    if (isAnothers(sessions.get(params.id), userId)) throw notYours();
+export const uploadFloorPlan: Handler<'uploadFloorPlan'> = (call) =>
+  inTurn(call.db, call.caller.orgId, async (turn) => {
+    const { orgId, userId } = call.caller;
+    const sessionId = call.params.id;
+    const session = (await findHeld(turn, orgId, 'session', [sessionId])).get(sessionId);
+    const earlier = await turn
+      .selectFrom('floorPlans')
+      .select(['userId', sql<number>`octet_length(jpeg)`.as('size')])
+      .where((eb) => eb.and({ orgId, sessionId }))
+      .executeTakeFirst();
+    if (isAnothers(session, userId) || isAnothers(earlier, userId)) {
+      throw new Refusal(403, 'This session belongs to another member');
+    }
+    const jpeg = Buffer.from(call.body.jpegBase64, 'base64');
+    await charge(turn, call, rowBytes(jpeg.length) - (earlier ? rowBytes(earlier.size) : 0));
     await turn
       .insertInto('floorPlans')
-      .values({ orgId, sessionId: params.id, userId, jpeg: Buffer.from(body.jpegBase64, 'base64') })
+      .values({ orgId, sessionId, userId, jpeg })
       .onConflict((conflict) =>
         conflict
           .columns(['orgId', 'sessionId'])
-          .doUpdateSet(({ ref }) => ({ jpeg: ref('excluded.jpeg') }))
-          .where('floorPlans.userId', '=', userId),
+          .doUpdateSet(({ ref }) => ({ jpeg: ref('excluded.jpeg') })),
       )
-      .returning('sessionId')
-      .executeTakeFirstOrThrow(notYours);
+      .execute();
     return {};
   });
 

@@ -1,5 +1,6 @@
 import { Command, Option } from 'commander';
 import { ipToolsOptions } from '../ipTools/options';
+import { DEFAULT_MEMBER_MEGABYTES } from '../organisations/storageLimit';
 import type { ServeFlags } from './settings';
 
 const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
@@ -24,6 +25,11 @@ export function serveCommand(webRoot: string): Command {
     .option('--id <text>', 'the id saved with results from this server', 'main')
     .option('--speed-server <[name=]address>', 'list another speed server (repeatable)', collect)
     .option('--speed-servers <file>', 'list more speed servers from a file, one a line')
+    .option(
+      '--member-storage <MB>',
+      'the most that one member may store',
+      `${DEFAULT_MEMBER_MEGABYTES}`,
+    )
     .option('--speed-only', 'serve nothing but the speed test endpoints')
     .addOption(
       new Option(

@@ -6,7 +6,10 @@ import { tempFolder } from '../testing/folders';
 import { readSettings, type ServeFlags } from './settings';
 
 const read = (flags: Partial<ServeFlags>) =>
-  readSettings({ host: '127.0.0.1', port: '0', data: 'd', name: 'N', id: 'i', ...flags }, 'web');
+  readSettings(
+    { host: '127.0.0.1', port: '0', data: 'd', name: 'N', id: 'i', memberStorage: '5', ...flags },
+    'web',
+  );
 
 it.each(['127.0.0.1', '127.0.0.9', ' LocalHost ', '::1', '[::1]'])(
   'speaks plain HTTP on %j',
@@ -30,6 +33,8 @@ it.each<[Partial<ServeFlags>, string]>([
   [{ data: ' ' }, '--data must be'],
   [{ name: ' ' }, '--name must be'],
   [{ id: 'x'.repeat(201) }, '--id must be'],
+  [{ memberStorage: '0' }, '--member-storage must be'],
+  [{ memberStorage: '5 GB' }, '--member-storage must be'],
   [{ cert: 'c.pem' }, '--cert and --key'],
   [{ key: 'k.pem' }, '--cert and --key'],
   [{ tlsName: ['a b'] }, '--tls-name must be'],

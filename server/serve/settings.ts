@@ -19,6 +19,7 @@ export interface ServeFlags extends IpToolsFlags {
   data: string;
   name: string;
   id: string;
+  memberStorage: string;
   local?: boolean;
   cert?: string;
   key?: string;
@@ -54,6 +55,11 @@ function parsePort(text: string): number {
   return valid ? Number(text) : refuse('--port', 'a whole number from 0 to 65535', text);
 }
 
+function parseMegabytes(text: string): number {
+  const megabytes = Number(/^\s*(\d{1,9})\s*(?:MB\s*)?$/i.exec(text)?.[1]);
+  return megabytes || refuse('--member-storage', 'a whole number of MB from 1 to 999999999', text);
+}
+
 function parseLabel(field: 'id' | 'name', text: string): string {
   const label = speedServerSchema.shape[field].safeParse(text.trim());
   return label.data ?? refuse(`--${field}`, '1 to 200 characters long', text);
@@ -78,8 +84,12 @@ function chooseCertificate(flags: ServeFlags, host: string): CertificateSource |
   return { folder: resolve(flags.data, 'tls'), names: [...names, host] };
 }
 
-function readApiSettings({ data, local = false }: ServeFlags, env: NodeJS.ProcessEnv): ApiSettings {
-  return { database: locateDatabase(data, env), delivery: chooseDelivery(env, local) };
+function readApiSettings(flags: ServeFlags, env: NodeJS.ProcessEnv): ApiSettings {
+  return {
+    database: locateDatabase(flags.data, env),
+    delivery: chooseDelivery(env, flags.local ?? false),
+    memberMegabytes: parseMegabytes(flags.memberStorage),
+  };
 }
 
 /** Checks every flag, before anything is created or opened. */

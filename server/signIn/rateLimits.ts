@@ -3,18 +3,30 @@ import type { Database } from '../database/tables';
 import { digest } from './digest';
 
 const MINUTE_MS = 60_000;
+const DAY_MINUTES = 24 * 60;
+/** Well beyond a token's life, so that it is still known when its member must sign in again. */
+const FAMILIAR_MINUTES = 90 * DAY_MINUTES;
 
 const LIMITS = {
-  codesForAddress: { uses: 5, minutes: 15 },
-  // With five tries a code, guessing succeeds on one day in 10,000.
-  dailyCodesForAddress: { uses: 20, minutes: 24 * 60 },
+  // An asker is one client asking for one address, so a stranger uses up only their own codes.
+  codesForAsker: { uses: 5, minutes: 15 },
+  dailyCodesForAsker: { uses: 10, minutes: DAY_MINUTES },
+  // With five tries a code, guessing from any number of clients succeeds on one day in 4,000.
+  dailyCodesForAddress: { uses: 50, minutes: DAY_MINUTES },
   // A whole team can share one office's or carrier's address.
   codesFromClient: { uses: 100, minutes: 15 },
   guessesFromClient: { uses: 200, minutes: 15 },
 };
 type Limit = keyof typeof LIMITS;
 
-const keyOf = (limit: Limit, subject: string): string => digest(`${limit} ${subject}`);
+const keyOf = (use: Limit | 'familiar', subject: string): string => digest(`${use} ${subject}`);
+
+export interface Asker {
+  email: string;
+  clientAddress: string;
+}
+
+export const nameOf = ({ email, clientAddress }: Asker): string => `${email} ${clientAddress}`;
 
 function describeWait(ms: number): string {
   const minutes = Math.ceil(ms / MINUTE_MS);
@@ -40,8 +52,31 @@ export async function spend(db: Database, limit: Limit, subject: string): Promis
   throw new Refusal(429, `Too many sign-in attempts. Try again in ${wait}`);
 }
 
-/** Codes that led their owner to sign in are not held against the address. */
-export async function forgiveAddress(db: Database, email: string): Promise<void> {
-  const keys = [keyOf('codesForAddress', email), keyOf('dailyCodesForAddress', email)];
+/** A client from which the address has signed in is not held to what strangers have used up. */
+export async function spendCode(db: Database, asker: Asker): Promise<void> {
+  await spend(db, 'codesFromClient', asker.clientAddress);
+  await spend(db, 'codesForAsker', nameOf(asker));
+  await spend(db, 'dailyCodesForAsker', nameOf(asker));
+  const familiar = await db
+    .selectFrom('rateWindows')
+    .select('keyHash')
+    .where('keyHash', '=', keyOf('familiar', nameOf(asker)))
+    .executeTakeFirst();
+  if (!familiar) await spend(db, 'dailyCodesForAddress', asker.email);
+}
+
+/** Codes that led their owner to sign in are not held against them. */
+export async function noteSignIn(db: Database, asker: Asker): Promise<void> {
+  const keys = [
+    keyOf('codesForAsker', nameOf(asker)),
+    keyOf('dailyCodesForAsker', nameOf(asker)),
+    keyOf('dailyCodesForAddress', asker.email),
+  ];
   await db.deleteFrom('rateWindows').where('keyHash', 'in', keys).execute();
+  const expiresAtMs = Date.now() + FAMILIAR_MINUTES * MINUTE_MS;
+  await db
+    .insertInto('rateWindows')
+    .values({ keyHash: keyOf('familiar', nameOf(asker)), uses: 0, expiresAtMs })
+    .onConflict((conflict) => conflict.column('keyHash').doUpdateSet({ expiresAtMs }))
+    .execute();
 }

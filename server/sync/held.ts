@@ -1,9 +1,13 @@
 import type { SyncKind } from '@gaugelark/core/api/sync';
+import { sql } from 'kysely';
 import type { Database } from '../database/tables';
+import { rowBytes } from '../organisations/storageLimit';
 
 export interface Held {
   userId: string;
   revision: number;
+  /** What it counts for in its member's storage. */
+  bytes: number;
 }
 
 /** Above every revision that a phone can send, so nothing replaces a deleted result. */
@@ -19,15 +23,15 @@ export async function findHeld(
   if (ids.length === 0) return new Map();
   const rows = await db
     .selectFrom('records')
-    .select((eb) => ['id', 'userId', 'revision', eb('json', 'is', null).as('deleted')])
+    .select(['id', 'userId', 'revision', sql<number | null>`octet_length(json)`.as('size')])
     .where('orgId', '=', orgId)
     .where('kind', '=', kind)
     .where('id', 'in', ids)
     .execute();
   return new Map(
-    rows.map(({ id, userId, revision, deleted }) => [
+    rows.map(({ id, userId, revision, size }) => [
       id,
-      { userId, revision: deleted ? DELETED_REVISION : revision },
+      { userId, revision: size === null ? DELETED_REVISION : revision, bytes: rowBytes(size) },
     ]),
   );
 }

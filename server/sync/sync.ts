@@ -4,6 +4,7 @@ import type { Handler } from '../api/handler';
 import { describeProblem } from '../api/refusal';
 import { inTurn } from '../database/inTurn';
 import type { Database } from '../database/tables';
+import { charge, rowBytes, type Payer } from '../organisations/storageLimit';
 import { DELETED_REVISION, findHeld, isAnothers, type Held } from './held';
 import { factsRow, parentOf, recordRow } from './rows';
 import { writeFacts, writeRecords } from './write';
@@ -41,6 +42,7 @@ function sessionOf(entry: SyncEntry): string | null {
 /** Decides a batch entry by entry, and gathers what must be written. */
 class Ledger {
   readonly newest = new Map<string, SyncEntry>();
+  replacedBytes = 0;
 
   constructor(
     private readonly known: Map<string, Held>,
@@ -57,19 +59,26 @@ class Ledger {
       return refused('Its session belongs to another member');
     }
     if (entry.revision > (held?.revision ?? 0)) {
-      known.set(key, { userId, revision: entry.revision });
+      this.replacedBytes += held?.bytes ?? 0;
+      known.set(key, { userId, revision: entry.revision, bytes: 0 });
       this.newest.set(key, entry);
     }
     return { status: 'stored' };
   }
 }
 
-async function store(db: Database, owner: Member, entries: SyncEntry[]): Promise<void> {
+async function store(
+  db: Database,
+  call: Payer & { caller: Member },
+  ledger: Ledger,
+): Promise<void> {
+  const owner = call.caller;
+  const entries = [...ledger.newest.values()];
+  const rows = entries.map((entry) => recordRow(entry, owner));
   const feedback = entries.flatMap(({ kind, record }) => (kind === 'feedback' ? record : []));
-  await writeRecords(
-    db,
-    entries.map((entry) => recordRow(entry, owner)),
-  );
+  const bytes = rows.reduce((sum, { json }) => sum + rowBytes(json), 0);
+  await charge(db, call, bytes - ledger.replacedBytes);
+  await writeRecords(db, rows);
   await writeFacts(
     db,
     feedback.map((record) => factsRow(record, owner.orgId)),
@@ -77,7 +86,8 @@ async function store(db: Database, owner: Member, entries: SyncEntry[]): Promise
 }
 
 /** The reply leaves only after the commit, so whatever it acknowledges is on disk. */
-export const sync: Handler<'sync'> = ({ db, caller, body }) => {
+export const sync: Handler<'sync'> = (call) => {
+  const { db, caller, body } = call;
   const parsed = body.records.map((entry) => syncEntrySchema.safeParse(entry));
   const valid = parsed.flatMap(({ data }) => data ?? []);
   return inTurn(db, caller.orgId, async (turn) => {
@@ -85,7 +95,7 @@ export const sync: Handler<'sync'> = ({ db, caller, body }) => {
     const outcomes = parsed.map(({ data, error }) =>
       error ? refused(describeProblem(error)) : ledger.enter(data),
     );
-    await store(turn, caller, [...ledger.newest.values()]);
+    await store(turn, call, ledger);
     return { outcomes };
   });
 };

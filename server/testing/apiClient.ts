@@ -5,19 +5,21 @@ import {
   type EndpointName,
 } from '@gaugelark/core/api/calls';
 
+type Fetch = (url: string, init: RequestInit) => Promise<Pick<Response, 'status' | 'text'>>;
+
 /** Calls the enterprise API with this token, or with none. */
-export function apiClient(url: string, token?: string) {
+export function apiClient(url: string, token?: string, request: Fetch = fetch) {
   const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
 
   /** Gives whatever comes back. */
   async function attempt(name: EndpointName, input: object = {}) {
     const { method, url: path, body } = httpCall(name, input as never);
-    const response = await fetch(url + path, {
+    const response = await request(url + path, {
       method,
       headers: body === undefined ? headers : { ...headers, 'content-type': 'application/json' },
       body: JSON.stringify(body),
     });
-    return { status: response.status, json: await response.json() };
+    return { status: response.status, json: JSON.parse(await response.text()) };
   }
 
   /** Throws unless the call succeeds with the reply that the contract promises. */

@@ -47,12 +47,18 @@ export function describeOnEachDatabase(
   });
 }
 
-async function startBackend(database: DatabaseLocation) {
+export async function startBackend(database: DatabaseLocation) {
   const folder = mkdtempSync(join(tmpdir(), 'gaugelark-test-'));
   writeFiles(folder, { 'index.html': TEST_PAGE });
   const mail = await startMailSink();
   const api = { database, delivery: chooseDelivery({ SMTP_URL: mail.url }, false) };
-  const settings = { ...TEST_SETTINGS, dataDir: folder, webRoot: folder, api };
+  const settings = {
+    ...TEST_SETTINGS,
+    dataDir: folder,
+    webRoot: folder,
+    api,
+    trustedProxies: ['127.0.0.1'],
+  };
   const servers = await Promise.all([startServer(settings), startServer(settings)]);
   const [url, twinUrl] = servers.map((server) => server.url);
   const db = await openDatabase(database);

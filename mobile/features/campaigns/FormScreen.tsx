@@ -1,6 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { Screen } from '@/components/ui/Screen';
 import { CallNotice } from '@/features/signIn/CallNotice';
+import { newId } from '@/services/ids';
 
 interface FormScreenProps<Values extends FieldValues, Draft, Saved> extends PropsWithChildren {
   title: string;
@@ -31,6 +32,8 @@ export function FormScreen<Values extends FieldValues, Draft, Saved>({
 }: FormScreenProps<Values, Draft, Saved>): ReactElement {
   const { t } = useTranslation('campaigns');
   const { isDirty, errors } = useFormState({ control: form.control });
+  // The same for every try, so that one whose reply was lost is not created twice.
+  const [id] = useState(newId);
   const destination = save.isSuccess ? next(save.data) : null;
   // In an effect, so that the guard has stood down before the screen is left.
   useEffect(() => {
@@ -47,7 +50,7 @@ export function FormScreen<Values extends FieldValues, Draft, Saved>({
             pill
             label={submitLabel}
             busy={save.isPending || save.isSuccess}
-            onPress={form.handleSubmit((draft) => save.mutate(draft))}
+            onPress={form.handleSubmit((draft) => save.mutate({ ...draft, id }))}
           />
         </>
       }

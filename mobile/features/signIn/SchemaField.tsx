@@ -1,3 +1,4 @@
+import { ruleOf } from '@gaugelark/core/records/fieldRules';
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,15 @@ import { TextField } from '@/components/ui/TextField';
 /** For addresses, hosts, dates and codes, which a keyboard should leave as they are typed. */
 export const LITERAL = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-/** A field checked by the server's own schema, whose "must be…" becomes a sentence on the label. */
+/** A field checked by the server's own schema, with each broken rule put in the user's words. */
 export function SchemaField<Values extends FieldValues, Parsed>(
   props: ComponentProps<typeof TextField<Values, Parsed>>,
 ): ReactElement {
-  const { t } = useTranslation('signIn');
-  const describe = (problem: string): string =>
-    /^[a-z]/.test(problem) ? t('fieldProblem', { label: props.label, problem }) : problem;
+  const { t } = useTranslation('fields');
+  function describe(message: string): string {
+    const rule = ruleOf(message);
+    // A form's own checks, such as that of a typed date, are worded already.
+    return rule ? t(rule, { label: props.label }) : message;
+  }
   return <TextField describeError={describe} {...props} />;
 }

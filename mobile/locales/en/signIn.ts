@@ -15,7 +15,6 @@ export default {
   resend: 'Send a new code',
   resent: 'New code requested',
   otherEmail: 'Use another address',
-  fieldProblem: '{{label}} {{problem}}.',
   noServer: {
     title: 'No server set',
     message: "Enter your organisation's server address in Settings, then sign in.",
