@@ -1,6 +1,6 @@
 import { DEFAULT_SEQUENCE } from '@gaugelark/core/drive/presets';
-import { moveRefusal } from '@gaugelark/core/enterprise/statusRules';
 import type { WorkOrder } from '@gaugelark/core/records/workOrder';
+import { EnterpriseStandIn } from '@gaugelark/core/testing/enterpriseStandIn';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
@@ -42,28 +42,10 @@ const CAMPAIGN = {
   sequence: DEFAULT_SEQUENCE,
 };
 
+let server: EnterpriseStandIn;
 let order: WorkOrder;
-let condition: 'up' | 'down' | 'expired';
-let received: { call: string; body: any }[];
-
-function answer(call: string, body: any): [number, unknown] {
-  if (call === 'POST /auth/otp/request') return [200, { delivery: 'email' }];
-  if (call === 'POST /auth/otp/verify') {
-    if (body.code !== '123456') return [400, { message: 'That code is wrong' }];
-    condition = 'up';
-    return [200, { token: 'fresh', member: ENGINEER, orgName: 'Example Mobile' }];
-  }
-  if (condition === 'expired') return [401, { message: 'Sign in' }];
-  if (call === 'GET /campaigns') return [200, [CAMPAIGN]];
-  if (call === 'GET /work-orders') return [200, [order]];
-  if (call !== 'PATCH /work-orders/o/status') return [403, { message: 'Not allowed here' }];
-  const refusal = moveRefusal(order, body.status, ENGINEER);
-  return refusal ? [refusal.status, refusal] : [200, Object.assign(order, body)];
-}
 
 beforeEach(() => {
-  condition = 'up';
-  received = [];
   order = {
     id: 'o',
     campaignId: 'c',
@@ -76,14 +58,9 @@ beforeEach(() => {
     floorPlanUri: null,
     dueDate: '2030-01-15',
   };
-  jest.mocked(fetch).mockImplementation(async (url, init) => {
-    if (condition === 'down') throw new Error('Network request failed');
-    const call = `${init?.method} ${String(url).replace('https://org.example', '')}`;
-    const body = init?.body && JSON.parse(init.body as string);
-    received.push({ call, body });
-    const [status, json] = answer(call, body);
-    return { status, headers: new Map(), text: async () => JSON.stringify(json) } as never;
-  });
+  server = Object.assign(new EnterpriseStandIn(), { campaigns: [CAMPAIGN], orders: [order] });
+  server.admit(ENGINEER, 'test-token');
+  jest.mocked(fetch).mockImplementation(server.fetch as never);
 });
 
 function open(initialUrl: string) {
@@ -100,6 +77,7 @@ function open(initialUrl: string) {
     '(field)/drive': () => null,
     '(enterprise)/_layout': EnterpriseLayout,
     '(enterprise)/campaigns/index': CampaignsScreen,
+    '(enterprise)/campaigns/[id]': () => null,
     '(enterprise)/campaigns/new': NewCampaignScreen,
     '(enterprise)/work-orders/[id]': WorkOrderScreen,
   };
@@ -113,10 +91,9 @@ async function press(name: string | RegExp) {
 const confirm = () => act(async () => fireEvent.press(screen.getByTestId('dialog-confirm')));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
-const sent = (call: string) => received.filter((one) => one.call === call).map(({ body }) => body);
 
 async function setOnline(online: boolean) {
-  condition = online ? 'up' : 'down';
+  server.trouble = online ? null : 'networkError';
   await act(async () => setNetwork(online ? 'WIFI' : 'NONE'));
 }
 
@@ -135,7 +112,7 @@ it('takes an order offline to its test, and sends the moves in order after a res
   await screen.findByRole('button', { name: /In progress, Pending$/ });
   await setOnline(true);
   await screen.findByRole('button', { name: /In progress$/ });
-  expect(sent('PATCH /work-orders/o/status')).toEqual([
+  expect(server.sentTo('moveWorkOrder')).toEqual([
     { status: 'accepted' },
     { status: 'in_progress' },
   ]);
@@ -183,7 +160,7 @@ it('holds sign-in back until a test is left, then returns to the order', async (
   await press('Accept');
   await press('Start');
   await waitFor(() => expect(app.getPathname()).toBe('/drive'));
-  condition = 'expired';
+  server.tokens.clear();
   await act(() => callApi('whoAmI', {}).catch(() => undefined));
   expect(app.getPathname()).toBe('/drive');
 
@@ -191,15 +168,17 @@ it('holds sign-in back until a test is left, then returns to the order', async (
   await press('Send code');
   await type('Code', '000000');
   await press('Sign in');
-  await screen.findByText('That code is wrong');
+  await screen.findByText(/That code is wrong/);
   await type('Code', '123 456');
   await press('Sign in');
   await waitFor(() => expect(app.getPathname()).toBe('/work-orders/o'));
 });
 
-it('names each fault in a campaign, and sends what was meant', async () => {
+it('names each fault in a campaign, and creates what was meant once', async () => {
   await signInAs({ role: 'manager' });
-  open('/campaigns/new');
+  server.admit({ ...ENGINEER, role: 'manager' });
+  server.campaigns = [];
+  const app = open('/campaigns/new');
   await type('Start date', '2 Feb 2030');
   await type('End date', '1 Feb 2030');
   await type('Host', 'bad host!');
@@ -213,9 +192,14 @@ it('names each fault in a campaign, and sends what was meant', async () => {
   await screen.findByText('End date must not be before the start date.');
 
   await type('End date', '28.2.2030');
+  server.trouble = 'lostReply';
   await press('Create campaign');
-  await screen.findByText('Not allowed here');
-  expect(sent('POST /campaigns')).toMatchObject([
+  await screen.findByTestId('call-failure');
+  server.trouble = null;
+  await press('Create campaign');
+  await waitFor(() => expect(app.getPathname()).toBe(`/campaigns/${server.campaigns[0]?.id}`));
+  expect(server.sentTo('createCampaign')).toHaveLength(2);
+  expect(server.campaigns).toMatchObject([
     {
       name: 'Tunnels',
       endDate: '2030-02-28',
