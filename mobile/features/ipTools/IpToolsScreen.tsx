@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Screen } from '@/components/ui/Screen';
 import { DestinationNote } from '@/features/signIn/DestinationNote';
+import { FollowingScroll } from './FollowingScroll';
 import { RunNotices } from './RunNotices';
 import { RunOutput } from './RunOutput';
 import { ToolFields } from './ToolFields';
@@ -35,23 +36,25 @@ export function IpToolsScreen(): ReactElement {
     <Button pill icon={Play} label={t('run')} onPress={submit} testID="ip-run" />
   );
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')} footer={action}>
-      <ToolFields
-        control={control}
-        onSubmit={submit}
-        onToolChange={(next) => {
-          clearErrors();
-          setValue('tool', next);
-        }}
-      />
-      <RunNotices tool={tool} />
-      {tool.run && <RunOutput run={tool.run} />}
-      <DestinationNote />
-      <Button
-        variant="outline"
-        label={t('saved.title')}
-        onPress={() => router.navigate('/ip-tools/runs')}
-      />
+    <Screen scroll={false} title={t('title')} subtitle={t('subtitle')} footer={action}>
+      <FollowingScroll running={tool.running}>
+        <ToolFields
+          control={control}
+          onSubmit={submit}
+          onToolChange={(next) => {
+            clearErrors();
+            setValue('tool', next);
+          }}
+        />
+        <DestinationNote />
+        {tool.run && <RunOutput run={tool.run} />}
+        <RunNotices tool={tool} />
+        <Button
+          variant="outline"
+          label={t('saved.title')}
+          onPress={() => router.navigate('/ip-tools/runs')}
+        />
+      </FollowingScroll>
       <ConfirmDialog
         visible={tool.unconfirmedHost !== null}
         title={t('confirm.title', { host: tool.unconfirmedHost ?? '' })}
