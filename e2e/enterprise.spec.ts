@@ -4,7 +4,12 @@ import { runCommand } from '../server/testing/command';
 import { expectAccessible } from './support/accessibility';
 import { PHONE } from './support/browser';
 import { expect, test } from './support/fixtures';
-import { createOrganisation, ENGINEER_EMAIL, MANAGER_EMAIL } from './support/organisation';
+import {
+  createOrganisation,
+  ENGINEER_EMAIL,
+  MANAGER_EMAIL,
+  signInByApi,
+} from './support/organisation';
 import { enterEmailAndCode, signIn } from './support/signIn';
 
 const button = (page: Page, name: string | RegExp) =>
@@ -99,6 +104,44 @@ test("a manager's first day ends with an engineer's order in progress (check 9)"
   await confirm(page);
   await expect(page).toHaveURL(/\/campaigns$/);
   await expect(shown(page, 'No campaigns yet')).toBeVisible();
+});
+
+test('a manager reassigns an order, cancels it and removes a member', async ({ page, server }) => {
+  const org = await createOrganisation(server);
+  const first = await org.addMember();
+  const second = await org.addMember('second@example.com');
+  const order = await org.addOrder({ assigneeId: first.userId });
+  const engineer = await signInByApi(server, ENGINEER_EMAIL);
+  await signIn(page, server, MANAGER_EMAIL);
+
+  await button(page, /^Ring road/).click();
+  await choose(page, 'Assign to', second.email);
+  await expect(shown(page, 'Assignee changed')).toBeVisible();
+  expect(await engineer.call('listWorkOrders')).toEqual([]);
+
+  await button(page, 'Cancel order').click();
+  await button(page, 'Keep it').click();
+  await expect(status(page)).toHaveText('Open');
+  await button(page, 'Cancel order').click();
+  await confirm(page);
+  await expect(status(page)).toHaveText('Cancelled');
+  await expect(button(page, /^Assign to/)).toBeHidden();
+  expect(await org.manager.call('listWorkOrders')).toEqual([
+    { ...order, status: 'cancelled', assigneeId: second.userId, assigneeEmail: second.email },
+  ]);
+  await button(page, 'Back').click();
+
+  await button(page, 'Members').click();
+  await button(page, `Remove ${MANAGER_EMAIL}`).click();
+  await confirm(page);
+  await expect(page.getByTestId('call-failure')).toContainText('last manager');
+  await button(page, 'Cancel').click();
+  await button(page, `Remove ${ENGINEER_EMAIL}`).click();
+  await expect(shown(page, 'Remove this member?')).toBeVisible();
+  await expect(page.getByTestId('call-failure')).toBeHidden();
+  await confirm(page);
+  await expect(page.getByTestId('member-row')).toHaveText([/^manager@/, /^second@/]);
+  expect((await engineer.attempt('whoAmI')).status).toBe(401);
 });
 
 test('moves made offline survive a restart, and a refused one is reported', async ({
