@@ -1,3 +1,4 @@
+import { SPEEDTEST_PATHS } from '@gaugelark/core/speedtest/protocol';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createApp } from './app';
 import { rawRequest } from './testing/rawClient';
@@ -63,6 +64,19 @@ it('answers bad input with a message alone', async () => {
   const { url } = await startTestServer();
   const { status, text } = await rawRequest(`${url}/speedtest/download?bytes=many`);
   expect([status, JSON.parse(text)]).toEqual([400, { message: expect.stringContaining('bytes') }]);
+});
+
+it('refuses every odd value in the queries of the speed endpoints', async () => {
+  const { url } = await startTestServer();
+  const { ping, download, upload, timeline } = SPEEDTEST_PATHS;
+  const uploads = ['n=', 'test=', 'stream='].map((query) => `${upload}?${query}`);
+  const reads = [`${ping}?n=`, `${download}?bytes=`, `${download}?bytes=1&n=`, `${timeline}?test=`];
+  for (const path of [...uploads, ...reads]) {
+    for (const odd of ['', '%', '%00', '%ff', '%0d%0aa:b', '1.5', '9'.repeat(400)]) {
+      const method = uploads.includes(path) ? 'POST' : 'GET';
+      expect((await rawRequest(url + path + odd, { method })).status, path + odd).toBe(400);
+    }
+  }
 });
 
 it('tells the cause of a fault to the operator, and not to the client', async () => {

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { ADDRESS_PROBLEMS, parseServerAddress } from '@gaugelark/core/address/serverAddress';
 import {
   MAX_LISTED_SERVERS,
@@ -6,6 +5,7 @@ import {
   type SpeedServer,
 } from '@gaugelark/core/speedtest/protocol';
 import { CommandError, explained } from '../commandError';
+import { readSmallFile } from '../smallFile';
 
 /** The server's own entry takes one place in the list. */
 const MAX_OTHER_SERVERS = MAX_LISTED_SERVERS - 1;
@@ -28,7 +28,7 @@ function parseEntry(entry: string, where: string): SpeedServer {
 }
 
 async function readEntries(file: string): Promise<SpeedServer[]> {
-  const text = await explained(`Cannot read ${file}`, () => readFile(file, 'utf8'));
+  const text = await explained(`Cannot read ${file}`, () => readSmallFile(file));
   return text.split('\n').flatMap((line, index) => {
     const entry = line.trim();
     return entry === '' || entry.startsWith('#')

@@ -1,7 +1,7 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
 import { CommandError, explained } from '../commandError';
+import { readSmallFile } from '../smallFile';
 import { daysLeft, type Identity } from './identity';
 
 function decode<T>(parse: () => T, problem: string): T {
@@ -19,7 +19,7 @@ export async function readOperatorCertificate(
   keyFile: string,
 ): Promise<Identity> {
   const read = (what: string, file: string): Promise<string> =>
-    explained(`Cannot read the ${what} ${file}`, () => readFile(file, 'utf8'));
+    explained(`Cannot read the ${what} ${file}`, () => readSmallFile(file));
   const cert = await read('certificate', certFile);
   const key = await read('key', keyFile);
 
