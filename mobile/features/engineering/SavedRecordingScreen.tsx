@@ -1,4 +1,3 @@
-import type { StoredSession } from '@gaugelark/core/storage/sessionStore';
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
@@ -8,7 +7,8 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useStoredDrive } from '@/features/drive/queries';
+import { useStoredDrive, type StoredDrive } from '@/features/drive/queries';
+import { SessionExport } from '@/features/sessions/SessionExport';
 import { SessionFiguresCard } from '@/features/sessions/SessionFiguresCard';
 import { UploadNotice } from '@/features/sessions/UploadNotice';
 import { useFormat } from '@/features/units/useFormat';
@@ -31,7 +31,7 @@ export function SavedRecordingScreen(): ReactElement {
   );
 }
 
-function SavedRecording({ stored }: { stored: StoredSession }): ReactElement {
+function SavedRecording({ stored }: { stored: StoredDrive }): ReactElement {
   const { t } = useTranslation('drive');
   const count = stored.lostCount;
   return (
@@ -42,6 +42,7 @@ function SavedRecording({ stored }: { stored: StoredSession }): ReactElement {
         <SignalHistory samples={stored.samples} />
       </Card>
       <SessionFiguresCard records={stored} />
+      <SessionExport records={stored} />
     </>
   );
 }
