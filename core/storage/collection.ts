@@ -1,5 +1,6 @@
 import type { KeyValueStore } from './keyValueStore';
 import {
+  distinctOwners,
   isVisible,
   layoutOf,
   type Envelope,
@@ -13,6 +14,7 @@ import {
 } from './layout';
 import { RecordIndex, RepairNeeded } from './recordIndex';
 import { applyRepair, asIfRepaired, planRepair } from './repair';
+import { announceOwnedSave } from './saveWatchers';
 import { StorageError } from './versioned';
 
 export interface Listing<S> {
@@ -54,6 +56,16 @@ export class Collection<R extends Identified, S extends Identified> {
     });
   }
 
+  /** Every member who has a record here, signed in or not. */
+  owners(): Promise<Owner[]> {
+    return this.reading(async (index, head) => {
+      const slots = await this.allSlots(index, head);
+      return distinctOwners(
+        slots.flatMap((slot) => (typeof slot === 'string' ? [] : (slot.owner ?? []))),
+      );
+    });
+  }
+
   /** The summary of the record added last. It reads pages from the end until it finds one. */
   latest(viewer: Owner | null): Promise<S | null> {
     return this.reading(async (index, head) => {
@@ -80,8 +92,8 @@ export class Collection<R extends Identified, S extends Identified> {
   }
 
   /** Adds or replaces a record. It keeps the owner of its first save. Safe to repeat. */
-  save(input: R, owner: Owner | null): Promise<void> {
-    return this.writing(async (index, head) => {
+  async save(input: R, owner: Owner | null): Promise<void> {
+    await this.writing(async (index, head) => {
       const record = this.kind.schema.parse(input);
       const earlier = await this.find(index, record.id);
       if (earlier && !isVisible(earlier.owner, owner)) throw new StorageError('otherOwner');
@@ -93,6 +105,7 @@ export class Collection<R extends Identified, S extends Identified> {
       const envelope: Envelope<R> = { record, owner, revision: 1, syncedRevision: null, ...place };
       await index.write(this.layout.itemKey(record.id), envelope);
     });
+    if (owner) announceOwnedSave(this.store, this.kind.name);
   }
 
   /** Notes that the server holds this revision. A record changed since stays unsynced. */

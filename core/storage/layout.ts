@@ -106,3 +106,7 @@ export function isVisible(owner: Owner | null, viewer: Owner | null): boolean {
   if (owner === null) return true;
   return owner.memberId === viewer?.memberId && owner.serverUrl === viewer.serverUrl;
 }
+
+export function distinctOwners(owners: Owner[]): Owner[] {
+  return [...new Map(owners.map((one) => [`${one.memberId} ${one.serverUrl}`, one])).values()];
+}

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { testResultSchema, type TestResult } from '../records/testResult';
-import type { RecordKind } from './layout';
+import type { Envelope, RecordKind } from './layout';
 
 const resultSummarySchema = testResultSchema.pick({
   id: true,
@@ -23,3 +23,12 @@ export const RESULT_KIND: RecordKind<TestResult, ResultSummary> = {
   summarySchema: resultSummarySchema,
   summarise: (result) => resultSummarySchema.parse(result),
 };
+
+/** `synced` is read from the envelope, since storing it would make a new, unsent revision. */
+export function withSyncedFlag({
+  record,
+  revision,
+  syncedRevision,
+}: Envelope<TestResult>): TestResult {
+  return { ...record, synced: syncedRevision === revision };
+}
