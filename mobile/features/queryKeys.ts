@@ -12,6 +12,8 @@ export const queryKeys = {
   members: (owner: object, expired: boolean): unknown[] => ['members', owner, expired],
   review: (owner: object, expired: boolean): unknown[] => ['review', owner, expired],
   unsentWork: ['unsentWork'],
+  uploadState: ['unsentWork', 'uploadState'],
+  feedbackSummary: (owner: object, expired: boolean): unknown[] => ['summary', owner, expired],
   network: ['network'],
   rf: ['rf'],
   battery: ['battery'],

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flag from 'lucide-react-native/icons/flag';
+import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +10,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
-const LINKS = [{ name: 'members', icon: Users }] as const;
+const LINKS = [
+  { name: 'members', icon: Users },
+  { name: 'sessions', icon: Route },
+  { name: 'feedback', icon: Flag },
+] as const;
 
 export function ManagerLinks(): ReactElement {
   const { t } = useTranslation('campaigns');

@@ -4,7 +4,7 @@ export default {
   offline: 'No connection',
   notRefreshed: 'Could not refresh',
   lastCopy: 'This is the last copy ({{time}}).',
-  links: { members: 'Members' },
+  links: { members: 'Members', sessions: 'Sessions', feedback: 'Feedback Summary' },
   sections: {
     campaigns: 'Campaigns',
     orders: 'Work orders',

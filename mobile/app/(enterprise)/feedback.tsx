@@ -1,0 +1,1 @@
+export { FeedbackSummaryScreen as default } from '@/features/feedback/FeedbackSummaryScreen';
