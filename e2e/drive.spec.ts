@@ -13,7 +13,7 @@ async function carFor(page: Page) {
   await page.context().grantPermissions(['geolocation']);
   let move = 0;
   return async (seconds: number) => {
-    for (const end = move + seconds * 2; move < end; move++) {
+    for (const endMs = Date.now() + seconds * 1000; Date.now() < endMs; move++) {
       const [latitude, longitude] = [48 + move * 0.00008, 11.5 + 0.002 * Math.sin(move / 30)];
       await page.context().setGeolocation({ latitude, longitude, accuracy: 4 });
       await setTimeout(500);
@@ -37,10 +37,14 @@ test('check 8: without location the drive test does not start', async ({ page, c
   await expectAccessible(page);
 });
 
-test('check 10: samples go on through 30 s offline, which is one outage', async ({
+test('check 10: samples go on through 30 s offline, which is an event, and all of it syncs', async ({
   page,
   context,
+  server,
 }) => {
+  const org = await createOrganisation(server);
+  await signIn(page, server, (await org.addMember()).email);
+  const { call, allSamples } = org.manager;
   const drive = await carFor(page);
   await drive(1);
   await page.goto('/drive?start=1');
@@ -51,14 +55,27 @@ test('check 10: samples go on through 30 s offline, which is one outage', async 
   await context.setOffline(true);
   await drive(30);
   await expect(page.getByTestId('step-row')).toContainText('100% loss');
-  expect(await countOf(page, 'drive-samples')).toBeGreaterThan(before + 20);
+  const offline = await countOf(page, 'drive-samples');
+  expect(offline).toBeGreaterThan(before + 20);
+  expect(await call('feedbackSummary')).toMatchObject({ total: 0 });
   await expectAccessible(page);
+
+  // The connection's return sends what waited, with the drive still running and nothing tapped.
   await context.setOffline(false);
-  await drive(6);
+  await drive(4);
+  const uploaded = async () => (await call('listSessions', { query: {} })).items[0];
+  await expect.poll(async () => (await uploaded())?.sampleCount).toBeGreaterThanOrEqual(offline);
 
   await stop(page);
   await expect(page.getByTestId('session-outages')).toHaveText('1');
+  await expect(page.getByTestId('upload-notice')).toContainText('has all of this session');
   await expectAccessible(page);
+  const { id } = (await uploaded())!.session;
+  expect(await allSamples(id)).toHaveLength(await countOf(page, 'session-samples'));
+  expect(await call('readSession', { params: { id } })).toMatchObject({
+    session: { state: 'stopped' },
+    events: [{ auto: true, category: 'no_signal' }],
+  });
 });
 
 test('a drive is one tab’s, and comes back paused in another when that tab dies', async ({
@@ -85,7 +102,7 @@ test('a drive is one tab’s, and comes back paused in another when that tab die
   await expect(other.getByTestId('drive-row')).toHaveCount(1);
 });
 
-test('a work order’s drive runs its campaign’s steps for the organisation', async ({
+test('a work order’s drive runs its campaign’s steps, and uploads their results', async ({
   page,
   server,
 }) => {
@@ -113,5 +130,8 @@ test('a work order’s drive runs its campaign’s steps for the organisation', 
     /Speed test.*Mbps down.*Done/,
     /Ping 127.0.0.1, from the server.*0% loss.*Done/,
   ]);
-  await expect(page.getByText('This session stays on this device.', { exact: true })).toBeVisible();
+  await expect(page.getByTestId('upload-notice')).toContainText('has all of this session');
+  const { items } = await org.manager.call('listSessions', { query: { workOrderId: order.id } });
+  const uploaded = await org.manager.call('readSession', { params: { id: items[0]!.session.id } });
+  expect(uploaded.results).toMatchObject([{ workOrderId: order.id, synced: true }]);
 });

@@ -1,19 +1,23 @@
-import { MAX_SYNC_RECORDS } from '@gaugelark/core/api/sync';
+import { checkedReply } from '@gaugelark/core/api/calls';
+import { systemClock } from '@gaugelark/core/clock';
 import { driveFourHours, SimulatedPhone } from '@gaugelark/core/drive/testing/simulatedPhone';
+import { writeSessionCsv, writeSessionGeoJson } from '@gaugelark/core/export/sessionFiles';
 import { figuresOf } from '@gaugelark/core/sessions/sessionFigures';
-import type { UnsentBatch } from '@gaugelark/core/storage/sessionStore';
+import { BatchSender } from '@gaugelark/core/sync/batchSender';
+import type { SyncLink } from '@gaugelark/core/sync/link';
+import { Outbox } from '@gaugelark/core/sync/outbox';
+import { runRound } from '@gaugelark/core/sync/round';
+import { LinkError, troubleOf } from '@gaugelark/core/sync/testing/syncingPhone';
 import { expect, test } from './support/fixtures';
 import { createOrganisation, signInByApi } from './support/organisation';
 
-function entriesOf({ session, samples, steps, receipt }: UnsentBatch) {
-  return [
-    { kind: 'session', revision: receipt.revision, record: session },
-    ...samples.map((record) => ({ kind: 'sample', revision: 1, record })),
-    ...steps.map((record) => ({ kind: 'step', revision: 1, record })),
-  ];
+function textOf(write: (append: (text: string) => void) => void) {
+  const parts: string[] = [];
+  write((text) => void parts.push(text));
+  return parts.join('');
 }
 
-test('four rough hours end with the same samples on the device and the server', async ({
+test('four rough hours end with the same samples on the device, the server and the export', async ({
   server,
 }) => {
   const org = await createOrganisation(server);
@@ -23,15 +27,25 @@ test('four rough hours end with the same samples on the device and the server', 
   let engineer = await signInByApi(server, email);
   const statuses = new Set<number>();
 
-  async function sendWaiting() {
-    for (;;) {
-      const batch = await phone.sessions.readUnsent(phone.id, owner, MAX_SYNC_RECORDS - 1);
-      if (!batch) return;
-      const { status } = await engineer.attempt('sync', { body: { records: entriesOf(batch) } });
+  const link: SyncLink = {
+    troubleOf,
+    async call(name, input) {
+      const { status, json } = await engineer.attempt(name, input);
       statuses.add(status);
-      if (status !== 200) return;
-      await phone.sessions.acknowledge(batch.receipt);
-    }
+      if (status !== 200) throw new LinkError('cut');
+      return checkedReply(name, json);
+    },
+  };
+  const rig = {
+    owner,
+    link,
+    outbox: new Outbox(phone.values),
+    sender: new BatchSender(link, systemClock),
+    readPlan: async () => null,
+  };
+  async function sendWaiting() {
+    const signal = new AbortController().signal;
+    await runRound({ ...rig, signal }).catch((error) => expect(error).toBeInstanceOf(LinkError));
   }
 
   await driveFourHours(phone, async (leg) => {
@@ -49,8 +63,16 @@ test('four rough hours end with the same samples on the device and the server', 
   expect(phone.readings - stored.sampleCount).toBeLessThanOrEqual(8);
   expect(figuresOf(stored).outageCount).toBe(3);
   expect((await phone.feedback.list(owner)).entries).toHaveLength(3);
-  expect(await org.manager.allSamples(phone.id)).toEqual(stored.samples);
+  const samples = await org.manager.allSamples(phone.id);
+  expect(samples).toEqual(stored.samples);
   const uploaded = await org.manager.call('readSession', { params: { id: phone.id } });
   expect(uploaded.steps).toEqual(stored.steps);
   expect(uploaded.session).toMatchObject({ distanceM: stored.session.distanceM });
+  expect(uploaded.events).toHaveLength(3);
+
+  const reviewed = { ...uploaded, samples };
+  const rows = textOf((append) => writeSessionCsv(reviewed, append)).split('\n');
+  expect(rows.filter((row) => row.includes(`${phone.id}-r`))).toHaveLength(stored.sampleCount);
+  const { features } = JSON.parse(textOf((append) => writeSessionGeoJson(reviewed, append)));
+  expect(features).toHaveLength(stored.sampleCount + stored.stepCount);
 });

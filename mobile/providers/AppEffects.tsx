@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router, useSegments } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useRecovery } from '@/features/drive/queries';
+import { useSyncWorker } from '@/features/sync/useSyncWorker';
 import { isSameOwner, useIdentity, useIdentityState, useOwner } from '@/stores/identity';
 
 /** What one user's screens have read must not be shown to the next. */
@@ -40,6 +41,7 @@ function useSignInAfterExpiry(): void {
 /** What runs for as long as the app does, whichever screen is showing. */
 export function AppEffects(): null {
   useRecovery();
+  useSyncWorker();
   useForgetOnOwnerChange();
   useSignInAfterExpiry();
   return null;

@@ -1,12 +1,13 @@
 import type { CallInput, CallReply } from '@gaugelark/core/api/calls';
+import { distinctOwners, type Owner } from '@gaugelark/core/storage/layout';
+import { surveyOutbox } from '@gaugelark/core/sync/survey';
 import { eraseToken, keepToken } from '@/services/token';
 import { changeIdentity, currentOwner, isSameOwner, ownerOf } from '@/stores/identity';
 import { callServer } from './api';
 import { failedAs } from './callFailure';
 import { readCredentials, type Credentials } from './credentials';
-import { diagnosticRuns } from './diagnosticRuns';
-import { sessionStore } from './sessions';
-import { readStatusMoves } from './statusMoves';
+import { ownersOfMoves, readStatusMoves } from './statusMoves';
+import { outbox } from './syncOutbox';
 import { forgetPlan } from './workPlan';
 
 export function requestCode(serverUrl: string, email: string): Promise<CallReply<'requestCode'>> {
@@ -44,13 +45,20 @@ export async function signOut(): Promise<{ revoked: boolean }> {
   return { revoked: credentials === null || (await revoke(credentials)) };
 }
 
-/** How much of the member's work their server still lacks. */
+/** How much of the signed-in member's work their server lacks, refused work included. */
 export async function countUnsent(): Promise<number> {
   const owner = await currentOwner();
-  if (owner === null) return 0;
+  return owner === null ? 0 : countUnsentOf(owner);
+}
+
+/** The same for every member who has used this device, which is what erasing it would lose. */
+export async function countAllUnsent(): Promise<number> {
+  const owners = distinctOwners([...(await outbox.owners()), ...(await ownersOfMoves())]);
+  const counts = await Promise.all(owners.map(countUnsentOf));
+  return counts.reduce((sum, count) => sum + count, 0);
+}
+
+async function countUnsentOf(owner: Owner): Promise<number> {
   const { waiting } = await readStatusMoves(owner);
-  const { sessions } = await sessionStore.list(owner);
-  const { entries: runs } = await diagnosticRuns.list(owner);
-  const inSessions = sessions.reduce((sum, { unsentCount }) => sum + unsentCount, 0);
-  return waiting.length + inSessions + runs.filter(({ unsynced }) => unsynced).length;
+  return waiting.length + (await surveyOutbox(outbox, owner)).lackingCount;
 }

@@ -1,7 +1,7 @@
 import type { TestResult } from '@gaugelark/core/records/testResult';
-import { Collection } from '@gaugelark/core/storage/collection';
-import { RESULT_KIND, type ResultSummary } from '@gaugelark/core/storage/resultKind';
-import { keyValueStore } from '@/services/keyValueStore';
+import { withSyncedFlag, type ResultSummary } from '@gaugelark/core/storage/resultKind';
+import { currentOwner } from '@/stores/identity';
+import { outbox } from './syncOutbox';
 
 export interface ResultList {
   /** Newest first. */
@@ -12,28 +12,31 @@ export interface ResultList {
   newerCount: number;
 }
 
-const results = new Collection(keyValueStore, RESULT_KIND);
-
-/** Results are personal: they have no owner, and everyone who holds the device sees them. */
+/** A test started from Home is personal: everyone who holds the device sees it. */
 const NOBODY = null;
 
+const { results } = outbox;
+
+/** Personal results, and those of the signed-in member's field work. */
 export async function listResults(): Promise<ResultList> {
-  const { entries, ...counts } = await results.list(NOBODY);
+  const { entries, ...counts } = await results.list(await currentOwner());
   return { results: entries.map((entry) => entry.summary), ...counts };
 }
 
-export function readLatestResult(): Promise<ResultSummary | null> {
-  return results.latest(NOBODY);
+export async function readLatestResult(): Promise<ResultSummary | null> {
+  return results.latest(await currentOwner());
 }
 
 export async function readResult(id: string): Promise<TestResult | null> {
-  return (await results.get(id, NOBODY))?.record ?? null;
+  const stored = await results.get(id, await currentOwner());
+  return stored && withSyncedFlag(stored);
 }
 
 export function saveResult(result: TestResult): Promise<void> {
   return results.save(result, NOBODY);
 }
 
-export function deleteResult(id: string): Promise<void> {
-  return results.remove(id, NOBODY);
+/** Needs no connection: a server that may hold the result is told when it can be reached. */
+export async function deleteResult(id: string): Promise<void> {
+  return outbox.deleteResult(id, await currentOwner());
 }

@@ -55,6 +55,10 @@ export async function readStatusMoves(owner: Owner): Promise<StatusMoves> {
   };
 }
 
+export async function ownersOfMoves(): Promise<Owner[]> {
+  return (await stored.read()).value.map(({ owner }) => owner);
+}
+
 type Move = Pick<StatusMove, 'owner' | 'orderId' | 'status'>;
 
 async function send({ owner, orderId, status }: Move, signal?: AbortSignal): Promise<void> {

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useMembership } from '@/features/signIn/membership';
+import { SyncNotice } from '@/features/sync/SyncNotice';
 import type { LocalOrder, LocalWork } from '@/repositories/workOrders';
 import { ManagerLinks } from './ManagerLinks';
 import { useWork } from './useWork';
@@ -58,6 +59,7 @@ export function CampaignsScreen(): ReactElement {
       {work.data ? (
         <WorkList rows={rowsOf(work.data, isManager, t)}>
           <WorkNotices work={work} />
+          <SyncNotice />
           {isManager && <ManagerLinks />}
         </WorkList>
       ) : (

@@ -215,7 +215,7 @@ it('warns of unsent work, and signs out offline leaving nothing to see', async (
   await setOnline(false);
   open('/settings');
   await press('Sign out');
-  await screen.findByText(/1 item exists only on this device/);
+  await screen.findByText(/1 item has not been sent/);
   await confirm();
 
   await screen.findByText(/The server could not be told/);

@@ -10,11 +10,13 @@ import type { useDeleteResult } from './queries';
 
 interface DeleteActionProps {
   id: string;
+  /** A member's server holds it too. */
+  shared: boolean;
   /** The screen's, because it outlives the result and so this button. */
   removal: ReturnType<typeof useDeleteResult>;
 }
 
-export function DeleteAction({ id, removal }: DeleteActionProps): ReactElement {
+export function DeleteAction({ id, shared, removal }: DeleteActionProps): ReactElement {
   const { t } = useTranslation('result');
   const [asking, setAsking] = useState(false);
   const ask = (): void => {
@@ -32,7 +34,7 @@ export function DeleteAction({ id, removal }: DeleteActionProps): ReactElement {
         destructive
         visible={asking}
         title={t('remove.title')}
-        message={t('remove.message')}
+        message={t(shared ? 'remove.everywhere' : 'remove.message')}
         confirmLabel={t('remove.action')}
         busy={removal.isPending}
         onConfirm={() => removal.mutate(id, { onSuccess: leave })}

@@ -37,7 +37,7 @@ export function ResultScreen(): ReactElement {
         result && (
           <>
             <ShareAction result={result} />
-            <DeleteAction id={id} removal={removal} />
+            <DeleteAction id={id} shared={result.synced} removal={removal} />
           </>
         )
       }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { useIdentityState } from '@/stores/identity';
 
-/** Says where a record made on this screen is kept. */
+/** Says where a record made on this screen will go. */
 export function DestinationNote(): ReactElement | null {
   const { t } = useTranslation('signIn');
   const { identity, status } = useIdentityState();
@@ -11,7 +11,10 @@ export function DestinationNote(): ReactElement | null {
   return (
     <Text variant="caption" color="inkSoft" testID="destination-note">
       {identity
-        ? t('destination.member', { email: identity.member.email })
+        ? t(identity.expired ? 'destination.waiting' : 'destination.organisation', {
+            email: identity.member.email,
+            organisation: identity.orgName,
+          })
         : t('destination.device')}
     </Text>
   );

@@ -92,6 +92,7 @@ export default {
     action: 'Delete',
     title: 'Delete this result?',
     message: 'This cannot be undone.',
+    everywhere: 'It is deleted on your organisation’s server too. This cannot be undone.',
     done: 'Result deleted',
     failed: 'The result could not be deleted. {{reason}}',
   },

@@ -22,7 +22,7 @@ export default {
   },
   expired: {
     title: 'Your sign-in has expired',
-    message: 'Your work is safe on this device. Sign in again to update your work orders.',
+    message: 'Your work is safe on this device, and is sent once you sign in again.',
     action: 'Sign in again',
   },
   calls: {
@@ -36,7 +36,8 @@ export default {
   },
   destination: {
     device: 'This stays on this device.',
-    member: 'This stays on this device, under {{email}}.',
+    organisation: 'This is saved here and sent to {{organisation}} as {{email}}.',
+    waiting: 'This is saved here, and sent to {{organisation}} once {{email}} signs in again.',
   },
   account: {
     title: 'Account',
@@ -49,9 +50,10 @@ export default {
     question: 'Sign out?',
     effect:
       'Your campaigns and work orders leave this device. Your records stay, hidden until you sign in again.',
-    unsent_one: '1 item exists only on this device, and stays here.',
-    unsent_other: '{{count}} items exist only on this device, and stay here.',
-    unsentUnknown: 'The items on this device could not be counted.',
+    unsent_one: '1 item has not been sent. It stays on this device until you sign in again.',
+    unsent_other:
+      '{{count}} items have not been sent. They stay on this device until you sign in again.',
+    unsentUnknown: 'Whether everything has been sent could not be checked.',
     recording: 'A drive test is open. Stop it before you sign out.',
     notRevoked:
       'Signed out on this device. The server could not be told, so the sign-in ends there when it expires.',

@@ -1,1 +1,30 @@
-export default {} as const;
+export default {
+  waiting_one: '1 record waits to be sent',
+  waiting_other: '{{count}} records wait to be sent',
+  unknown: 'Unsent records could not be counted',
+  sendNow: 'Send now',
+  upload: 'Upload',
+  reasons: {
+    soon: 'Sending starts by itself.',
+    sending: 'Sending…',
+    offline: 'No connection. Sending starts when it returns.',
+    testing: 'Sending waits until the speed test ends.',
+    expired: 'Sending starts once you sign in again.',
+    failed: 'The last try failed, and another follows by itself. {{reason}}',
+  },
+  refused: {
+    title_one: '1 item could not be sent in full',
+    title_other: '{{count}} items could not be sent in full',
+    planMissing: 'The floor plan is no longer on this device.',
+    kept: 'Nothing was removed from this device. The rest is sent as usual.',
+    dismiss: 'Dismiss',
+  },
+  session: {
+    personal: 'This session was recorded without signing in, so it stays on this device.',
+    open: 'This session is not finished. The rest of it goes to {{organisation}} when it is.',
+    waiting_one: '1 record waits to be sent to {{organisation}}',
+    waiting_other: '{{count}} records wait to be sent to {{organisation}}',
+    uploaded: '{{organisation}} has all of this session. The copy on this device is kept.',
+    refused: '{{organisation}} does not have all of this session',
+  },
+} as const;

@@ -1,0 +1,106 @@
+import { sampleResult } from '@gaugelark/core/records/testing/sampleResult';
+import { fetch } from 'expo/fetch';
+import { useSyncStatus } from '@/stores/syncStatus';
+import { useTestActivity } from '@/stores/testActivity';
+import { setNetwork } from '@/testing/fakeNetwork';
+import { signInAs } from '@/testing/identity';
+import { countAllUnsent, countUnsent, signOut } from './account';
+import { readResult } from './results';
+import { startSync, withSyncStopped } from './sync';
+import { outbox } from './syncOutbox';
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+
+let server: 'up' | 'down' | 'hanging' | 'expired';
+let uploads: { token: string; signal: AbortSignal }[];
+let stop: () => void;
+
+const pass = (ms = 1) => jest.advanceTimersByTimeAsync(ms);
+const isSynced = async () => (await readResult('result-1'))?.synced;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  uploads = [];
+  jest.mocked(fetch).mockImplementation(async (url, init: any) => {
+    if (String(url).endsWith('/sync')) {
+      uploads.push({ token: init.headers.Authorization, signal: init.signal });
+    }
+    if (server === 'down') throw new Error('Network request failed');
+    if (server === 'hanging')
+      await new Promise((_, fail) => init.signal.addEventListener('abort', fail));
+    const text = async () => JSON.stringify({ outcomes: [{ status: 'stored' }] });
+    return { status: server === 'expired' ? 401 : 200, headers: new Map(), text } as never;
+  });
+  await outbox.results.save(sampleResult(), await signInAs());
+});
+
+afterEach(() => {
+  stop();
+  jest.useRealTimers();
+});
+
+async function startWith(state: typeof server) {
+  server = state;
+  stop = startSync();
+  await pass();
+}
+
+it('aborts an upload for a speed test, sends nothing during it, and goes on after it', async () => {
+  await startWith('hanging');
+  useTestActivity.setState({ running: true });
+  server = 'up';
+  setNetwork('CELLULAR');
+  await pass(60_000);
+  expect(uploads.map(({ signal }) => signal.aborted)).toEqual([true]);
+  expect(await isSynced()).toBe(false);
+
+  useTestActivity.setState({ running: false });
+  await pass();
+  expect(await isSynced()).toBe(true);
+});
+
+it('sends at once when the connection returns, but not for a repeated state', async () => {
+  await startWith('down');
+  setNetwork('WIFI');
+  await pass();
+  setNetwork('WIFI');
+  await pass();
+  expect(uploads).toHaveLength(2);
+
+  server = 'up';
+  setNetwork('NONE');
+  setNetwork('WIFI');
+  await pass();
+  expect(await isSynced()).toBe(true);
+});
+
+it("keeps a member's work through a 401 and another member's sign-in, and then sends it", async () => {
+  await startWith('expired');
+  await pass(60_000);
+  server = 'up';
+  await signOut();
+  await signInAs({ userId: 'other' }, { token: 'others' });
+  await pass(60_000);
+  expect([await countUnsent(), await countAllUnsent(), await isSynced()]).toEqual([
+    0,
+    1,
+    undefined,
+  ]);
+
+  await signInAs({}, { token: 'fresh' });
+  await pass();
+  expect(uploads.map(({ token }) => token)).toEqual(['Bearer test-token', 'Bearer fresh']);
+  expect([await countAllUnsent(), await isSynced()]).toEqual([0, true]);
+});
+
+it('has stopped by the time an erasing task runs', async () => {
+  await startWith('hanging');
+  const during = await withSyncStopped(async () => {
+    server = 'up';
+    await pass(60_000);
+    return [useSyncStatus.getState().sending, uploads.length];
+  });
+  expect(during).toEqual([false, 1]);
+  await pass();
+  expect(await isSynced()).toBe(true);
+});

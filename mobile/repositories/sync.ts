@@ -1,0 +1,124 @@
+import { watchOwnedSaves } from '@gaugelark/core/storage/saveWatchers';
+import { BatchSender } from '@gaugelark/core/sync/batchSender';
+import type { SyncLink, Trouble } from '@gaugelark/core/sync/link';
+import { runRound } from '@gaugelark/core/sync/round';
+import { SyncWorker } from '@gaugelark/core/sync/worker';
+import { watchConnectivity, type Connectivity } from '@/services/connectivity';
+import { watchForeground } from '@/services/foreground';
+import { keyValueStore } from '@/services/keyValueStore';
+import { recordingClock } from '@/services/recordingClock';
+import { currentOwner, watchIdentity } from '@/stores/identity';
+import { useSyncStatus } from '@/stores/syncStatus';
+import { useTestActivity } from '@/stores/testActivity';
+import { watchWorkChanges } from '@/stores/workChanges';
+import { callApi } from './api';
+import { CallFailure, isFinalRefusal } from './callFailure';
+import { listRuns } from './diagnosticRuns';
+import { readFloorPlan } from './floorPlans';
+import { flushStatusMoves, readStatusMoves } from './statusMoves';
+import { outbox } from './syncOutbox';
+
+const TOO_LARGE = 413;
+
+function troubleOf(error: unknown): Trouble {
+  if (!(error instanceof CallFailure)) return 'other';
+  const { problem, status } = error;
+  if (problem === 'unreachable' || problem === 'foreign') return 'silent';
+  if (problem !== 'refused') return 'cut';
+  if (status === TOO_LARGE) return 'tooLarge';
+  return isFinalRefusal(error) ? 'refused' : 'other';
+}
+
+const link: SyncLink = {
+  call: (name, input, { owner, signal }) => callApi(name, input, { owner, signal }),
+  troubleOf,
+};
+const sender = new BatchSender(link, recordingClock);
+
+async function round(signal: AbortSignal): Promise<void> {
+  const owner = await currentOwner();
+  if (owner === null) return;
+  const rig = { owner, signal, outbox, link, sender, readPlan: readFloorPlan };
+  // Listing the runs closes those that a crash left running, which would otherwise never go.
+  await runRound(rig, [listRuns, () => flushStatusMoves(signal)]);
+}
+
+// On the recording's clock, so that uploads go on while a drive runs in Android's background.
+const worker = new SyncWorker({
+  clock: recordingClock,
+  round,
+  onChange: (status) => useSyncStatus.setState(status),
+});
+
+/** Uploads what waits without waiting out a back-off. During a speed test it goes right after. */
+export function sendNow(): void {
+  worker.sendNow();
+}
+
+/** Runs the task once sync has stopped and made its last write, as erasing the device needs. */
+export async function withSyncStopped<T>(task: () => Promise<T>): Promise<T> {
+  const release = worker.hold();
+  try {
+    await worker.idle();
+    return await task();
+  } finally {
+    release();
+  }
+}
+
+function holdDuringTests(): () => void {
+  let release: (() => void) | null = null;
+  const follow = ({ running }: { running: boolean }): void => {
+    const earlier = release;
+    release = running ? worker.hold() : null;
+    earlier?.();
+  };
+  follow(useTestActivity.getState());
+  const unwatch = useTestActivity.subscribe(follow);
+  return () => {
+    unwatch();
+    release?.();
+  };
+}
+
+/** The system repeats states that have not changed, which must not undo the back-off. */
+function sendOnNewLink(): () => void {
+  let last: Connectivity['transport'] | undefined;
+  return watchConnectivity(({ connected, transport }) => {
+    if (connected && transport !== last) sendNow();
+    last = transport;
+  });
+}
+
+/** The lists also change at every refresh, which is no reason for a round. */
+async function nudgeForMoves(): Promise<void> {
+  const owner = await currentOwner();
+  if (owner && (await readStatusMoves(owner)).waiting.length > 0) worker.nudge();
+}
+
+/** Reports each stored record that belongs to a member, by the name of its kind. */
+export function watchNewWork(listener: (kindName: string) => void): () => void {
+  return watchOwnedSaves(keyValueStore, listener);
+}
+
+/** Nothing is sent before `startSync`. */
+let releaseStart = worker.hold();
+
+/** Uploads whenever there is work and a chance. Returns a function that stops. */
+export function startSync(): () => void {
+  const stops = [
+    holdDuringTests(),
+    sendOnNewLink(),
+    watchIdentity(sendNow),
+    watchForeground((inForeground) => inForeground && sendNow()),
+    watchNewWork(() => worker.nudge()),
+    watchWorkChanges(() => void nudgeForMoves().catch(() => worker.nudge())),
+  ];
+  sendNow();
+  releaseStart();
+  return () => {
+    releaseStart = worker.hold();
+    worker.reset();
+    stops.forEach((stop) => stop());
+  };
+}
