@@ -29,7 +29,7 @@ export function SessionFiguresCard({ records }: { records: SessionRecords }): Re
     ['gaps', gapMs === null ? undefined : format.duration(gapMs)],
   ] as const;
   return (
-    <Card>
+    <Card testID="session-figures">
       {rows.map(
         ([name, value]) =>
           value !== undefined && (
