@@ -9,7 +9,7 @@ export function mean(values: readonly number[]): number | null {
 
 /** Null for no values. */
 export function median(values: readonly number[]): number | null {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = Float64Array.from(values).sort();
   const middle = (sorted.length - 1) / 2;
-  return mean(sorted.slice(Math.floor(middle), Math.ceil(middle) + 1));
+  return mean([...sorted.slice(Math.floor(middle), Math.ceil(middle) + 1)]);
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, iconSizes, type ColorName } from '@/theme/tokens';
 
@@ -10,11 +10,13 @@ interface IconProps {
   size?: keyof typeof iconSizes;
 }
 
-/** Decoration only: the text or control beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'ink', size = 'regular' }: IconProps): ReactElement {
+function Drawing({ icon: Glyph, color = 'ink', size = 'regular' }: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={iconSizes[size]} />
     </View>
   );
 }
+
+/** Decoration only: the text or control beside it carries the meaning. A recycled row keeps it. */
+export const Icon = memo(Drawing);
