@@ -4,6 +4,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { installFakeProbe } from '@/modules/device-probe/testing/fakeProbe';
 import { saveResult } from '@/repositories/results';
+import { changePreferences } from '@/stores/preferences';
 import { setNetwork } from '@/testing/fakeNetwork';
 import { renderScreens } from '@/testing/render';
 import { HomeScreen } from './HomeScreen';
@@ -15,6 +16,11 @@ const openHome = () =>
     history: Elsewhere,
     drive: Elsewhere,
     'ip-tools': Elsewhere,
+    rf: Elsewhere,
+    device: Elsewhere,
+    report: Elsewhere,
+    'in-building': Elsewhere,
+    engineering: Elsewhere,
     campaigns: Elsewhere,
     settings: Elsewhere,
     'speed-test': Elsewhere,
@@ -29,6 +35,10 @@ it.each([
   ['History', '/history'],
   ['Network Test', '/drive?start=1'],
   ['IP Tools', '/ip-tools'],
+  ['RF Information', '/rf'],
+  ['Device Information', '/device'],
+  ['Report Problem', '/report'],
+  ['In-Building Test', '/in-building'],
   ['Enterprise', '/campaigns'],
   ['Settings', '/settings'],
 ])('%s leads to %s', async (name, path) => {
@@ -36,6 +46,15 @@ it.each([
   await screen.findByText('How fast is your network?');
   press(name);
   expect(app.getPathnameWithParams()).toBe(path);
+});
+
+it('has a tile for Engineering Mode only while that is on', async () => {
+  const app = openHome();
+  await screen.findByText('How fast is your network?');
+  expect(screen.queryByText('Engineering Mode')).toBeNull();
+  await act(() => changePreferences({ engineeringMode: true }));
+  press('Engineering Mode');
+  expect(app.getPathname()).toBe('/engineering');
 });
 
 it('follows the network, and credits no carrier on Wi-Fi', async () => {
