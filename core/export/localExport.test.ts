@@ -65,7 +65,7 @@ it('exports every kind of record, also those that it does not know', async () =>
     samples: [{ ...sampleAt(0), id: 'own-r0', sessionId: 'own' }],
     steps: [{ ...stepAt(0), id: 'own-s0', sessionId: 'own' }],
     words: [{ sessionId: 'own', position: 0, row: 'hello' }],
-    floorPlans: [{ sessionId: 'own', image: 'plan of own' }],
+    floorPlans: [{ sessionId: 'own', jpegBase64: 'plan of own' }],
     leftOutCount: 0,
   });
 });

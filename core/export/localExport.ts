@@ -39,7 +39,7 @@ export async function writeSamplesCsv(stored: StoredRecords, append: Append): Pr
 export interface JsonExtras {
   exportedAt: string;
   settings: unknown;
-  /** Null for a session that has no image on this device. */
+  /** A JPEG in base64, or null for a session that has none on this device. */
   readFloorPlan(sessionId: string): Promise<string | null>;
 }
 
@@ -69,8 +69,8 @@ export async function writeJson(
     for (const session of sessions) add(log.name, await stored.readLog(log, session));
   }
   for (const { id } of sessions) {
-    const image = await readFloorPlan(id);
-    if (image !== null) add('floorPlans', [{ sessionId: id, image }]);
+    const jpegBase64 = await readFloorPlan(id);
+    if (jpegBase64 !== null) add('floorPlans', [{ sessionId: id, jpegBase64 }]);
   }
   append(`${openList ? '\n]' : ''},\n"leftOutCount":${stored.leftOutCount}}\n`);
   return count;

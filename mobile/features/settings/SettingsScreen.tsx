@@ -9,6 +9,8 @@ import { refreshPreferences, usePreferencesState } from '@/stores/preferences';
 import { AccountSection } from './AccountSection';
 import { ChangeFailure } from './ChangeFailure';
 import { DataLimitSection } from './DataLimitSection';
+import { EraseSection } from './EraseSection';
+import { ExportSection } from './ExportSection';
 import { LocationSection } from './LocationSection';
 import { ServerSection } from './ServerSection';
 import { StreetMapsSection } from './StreetMapsSection';
@@ -37,6 +39,13 @@ export function SettingsScreen(): ReactElement {
           <StreetMapsSection />
           <EngineeringSection />
           <AccountSection />
+        </>
+      )}
+      {/* These are the way out when the settings cannot be read. */}
+      {status !== 'loading' && (
+        <>
+          <ExportSection />
+          <EraseSection />
         </>
       )}
     </Screen>

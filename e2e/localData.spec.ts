@@ -1,0 +1,153 @@
+import { readFile } from 'node:fs/promises';
+import { sampleResult } from '@gaugelark/core/records/testing/sampleResult';
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { createOrganisation } from './support/organisation';
+import { signIn } from './support/signIn';
+import { storeResults, storeValues } from './support/storedResults';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+async function report(page: Page, text: string) {
+  await button(page, /^What went wrong/).click();
+  await page.getByRole('radio', { name: 'Slow data' }).click();
+  await page.getByLabel('Details').fill(text);
+  await page.getByRole('switch', { name: 'Attach the last result' }).click();
+  await button(page, 'Save Report').click();
+  await expect(page.getByText('Report saved')).toBeVisible();
+}
+
+async function exported(page: Page, what: string) {
+  const download = page.waitForEvent('download');
+  await button(page, new RegExp(`^Export ${what}`)).click();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+/** All that the site keeps, in every database, without the indexes of empty lists. */
+async function leftInBrowser(page: Page) {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  type Origin = { indexedDB?: { stores: { records: { key: string; value: unknown }[] }[] }[] };
+  return origins.flatMap((origin) => [
+    ...origin.localStorage.map(({ name }) => name),
+    ...((origin as Origin).indexedDB ?? [])
+      .flatMap(({ stores }) => stores.flatMap(({ records }) => records))
+      .filter(({ value }) => !String(value).endsWith('{"pageCount":0,"damagedCount":0}}'))
+      .map(({ key }) => key),
+  ]);
+}
+
+test('a report is checked, kept on the device, shared and exported', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation', 'clipboard-read', 'clipboard-write']);
+  await context.setGeolocation({ latitude: 48.1234, longitude: 11.5 });
+  await storeResults(page, [sampleResult({ carrier: '=1+1' })]);
+  await page.reload();
+  await button(page, 'Report Problem').click();
+  await expect(page.getByTestId('destination-note')).toContainText('stays on this device');
+  await page.getByLabel('Details').fill('📶'.repeat(501));
+  await button(page, 'Save Report').click();
+  await expect(page.getByText('Choose what went wrong.')).toBeVisible();
+  await expect(page.getByText('501 of 500 characters. Shorten it')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+
+  const text = '📶'.repeat(500);
+  await report(page, ` ${text}\n`);
+  await expectAccessible(page);
+  await button(page, 'Share Report').click();
+  await expect(page.getByText('Summary copied')).toBeVisible();
+  const shared = await page.evaluate(() => navigator.clipboard.readText());
+  expect(shared).toMatch(/Slow data\n(📶){500}\n.*Download 48\.3 Mbps/u);
+  expect(shared).not.toContain('48.12');
+  await button(page, 'Done').click();
+
+  await button(page, 'Settings').click();
+  expect(JSON.parse(await exported(page, 'everything'))).toMatchObject({
+    results: [{ id: 'result-1', carrier: '=1+1' }],
+    feedback: [{ category: 'slow_data', text, resultId: 'result-1', lat: 48.1234, userId: null }],
+  });
+  expect(await exported(page, 'results')).toMatch(/^\uFEFFid,createdAt,.*\r\nresult-1,.*"'=1\+1"/);
+  await expect(page.getByText('The file holds 1 record.')).toBeVisible();
+});
+
+test("a member's report is sent with its result, and hidden after sign-out", async ({
+  page,
+  server,
+  context,
+}) => {
+  const org = await createOrganisation(server);
+  const engineer = await org.addMember();
+  await storeResults(page, [sampleResult()]);
+  await signIn(page, server, engineer.email);
+  await page.goto('/report');
+  await report(page, 'Sent from the site');
+  const summary = () => org.manager.call('feedbackSummary', {});
+  await expect.poll(summary).toMatchObject({ total: 1 });
+
+  await button(page, 'Done').click();
+  await button(page, 'Report Problem').click();
+  await context.setOffline(true);
+  await report(page, 'Still waiting');
+  await button(page, 'Done').click();
+  await button(page, 'Settings').click();
+  expect(JSON.parse(await exported(page, 'everything'))).toMatchObject({
+    feedback: [{ text: 'Sent from the site' }, { text: 'Still waiting' }],
+    results: [{ synced: true }],
+  });
+
+  await button(page, 'Sign out').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await exported(page, 'everything')).not.toMatch(/feedback|the site|waiting|engineer@/);
+  await button(page, 'Delete all local data').click();
+  await expect(page.getByText('A member who has signed out has unsent work')).toBeVisible();
+});
+
+test('check 12: deleting all local data leaves nothing, even during a drive', async ({
+  page,
+  server,
+  context,
+}) => {
+  const org = await createOrganisation(server);
+  const engineer = await org.addMember();
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 48, longitude: 11.5 });
+  await storeResults(page, [sampleResult()]);
+  await storeValues(page, [
+    ['documents/preferences', '{"version":1,"data":{"speedUnit":"MB/s"}}'],
+    ['damaged/records/results/item/old', '{"version":1,"da'],
+    ['a/key/of/a/later/version', 'text'],
+  ]);
+  await signIn(page, server, engineer.email);
+  await page.goto('/');
+  await button(page, 'History').click();
+  await expect(page.getByTestId('history-row')).toContainText('MB/s');
+  await button(page, 'Back').click();
+  await context.setOffline(true);
+  await button(page, 'Network Test').click();
+  await expect(page.getByTestId('drive-samples')).toHaveText(/[2-9]/);
+  await button(page, 'Back').click();
+
+  await button(page, 'Settings').click();
+  await button(page, 'Delete all local data').click();
+  await expect(page.getByText(/not reached (its|their) server/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Cancel').click();
+  expect(await leftInBrowser(page)).toEqual(
+    expect.arrayContaining(['gaugelark.token', 'records/results/item/result-1']),
+  );
+  await button(page, 'Delete all local data').click();
+  await button(page, 'Delete everything').click();
+
+  await expect(page.getByRole('heading', { name: 'How fast is your network?' })).toBeVisible();
+  await context.setOffline(false);
+  await button(page, 'History').click();
+  await expect(page.getByRole('heading', { name: 'No tests yet' })).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await expect(button(page, 'Speed: Mbps')).toBeVisible();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await leftInBrowser(page)).toEqual([]);
+});
