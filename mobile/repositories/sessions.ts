@@ -3,6 +3,7 @@ import type { Owner } from '@gaugelark/core/storage/layout';
 import {
   SessionStore,
   type SessionList,
+  type SessionOverview,
   type StoredSession,
 } from '@gaugelark/core/storage/sessionStore';
 import { newId } from '@/services/ids';
@@ -47,6 +48,10 @@ export async function listSessions(): Promise<SessionList> {
 
 export async function readSession(id: string): Promise<StoredSession | null> {
   return sessionStore.read(id, await currentOwner());
+}
+
+export async function readSessionOverview(id: string): Promise<SessionOverview | null> {
+  return sessionStore.overview(id, await currentOwner());
 }
 
 export async function deleteSession(id: string): Promise<void> {

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SessionExport } from '@/features/sessions/SessionExport';
 import { SessionView } from '@/features/sessions/SessionView';
 import { UploadNotice } from '@/features/sessions/UploadNotice';
+import { UploadAction } from '@/features/sync/UploadAction';
 import { useFormat } from '@/features/units/useFormat';
 import { useStoredDrive } from './queries';
 
@@ -21,6 +22,7 @@ export function DriveSummaryScreen(): ReactElement {
     <Screen
       title={t('summary.title')}
       subtitle={query.data ? format.time(query.data.session.startedAt) : undefined}
+      footer={query.data?.unsentCount ? <UploadAction overview={query.data} /> : null}
     >
       <QueryView query={query}>
         {(drive) =>

@@ -1,4 +1,4 @@
-import type { StepSpeeds } from '@gaugelark/core/sessions/sessionRecords';
+import { hasEnded, type StepSpeeds } from '@gaugelark/core/sessions/sessionRecords';
 import type { SessionList, StoredSession } from '@gaugelark/core/storage/sessionStore';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
@@ -6,7 +6,7 @@ import { useCallback } from 'react';
 import { queryKeys } from '@/features/queryKeys';
 import { recoverDrive, type DriveRefusal } from '@/repositories/drives';
 import { readDriveResults } from '@/repositories/driveRig';
-import { listSessions, readSession } from '@/repositories/sessions';
+import { listSessions, readSession, readSessionOverview } from '@/repositories/sessions';
 
 function useRefetchOnReturn<Data>(query: UseQueryResult<Data>): UseQueryResult<Data> {
   const { refetch } = query;
@@ -25,7 +25,12 @@ export function useRecovery(): UseQueryResult<DriveRefusal | null> {
 
 export type StoredDrive = StoredSession & { results: StepSpeeds[] };
 
-async function readDrive(id: string): Promise<StoredDrive | null> {
+async function readDrive(id: string, shown?: StoredDrive | null): Promise<StoredDrive | null> {
+  // Every round of sync asks again, and an ended session's records no longer change.
+  if (shown && hasEnded(shown.session)) {
+    const overview = await readSessionOverview(id);
+    return overview && { ...shown, ...overview };
+  }
   const stored = await readSession(id);
   return stored && { ...stored, results: await readDriveResults(stored) };
 }
@@ -33,7 +38,7 @@ async function readDrive(id: string): Promise<StoredDrive | null> {
 export function useStoredDrive(id: string): UseQueryResult<StoredDrive | null> {
   return useQuery({
     queryKey: queryKeys.session(id),
-    queryFn: () => readDrive(id),
+    queryFn: ({ client, queryKey }) => readDrive(id, client.getQueryData(queryKey)),
     // Comparing or keeping 14,400 samples costs more than reading them again.
     structuralSharing: false,
     gcTime: 0,

@@ -16,13 +16,17 @@ interface SessionViewProps extends PropsWithChildren {
   results?: readonly StepSpeeds[];
 }
 
-function mapOf({ session, samples, steps }: SessionRecords, uri: string | null): MapContent | null {
-  if (session.kind === 'inbuilding') {
-    if (!session.floorPlan || !uri) return null;
-    return { kind: 'plan', image: { ...session.floorPlan, uri }, ...planPointsOf(samples, steps) };
-  }
-  const { track, scale } = Route.of(samples, steps);
-  return session.kind === 'drive' ? { kind: 'track', points: track, scale } : null;
+function useMapContent(records: SessionRecords, uri?: string | null): MapContent | null {
+  const { samples, steps } = records;
+  const { kind, floorPlan } = records.session;
+  return useMemo(() => {
+    if (kind === 'drive') {
+      const { track, scale } = Route.of(samples, steps);
+      return { kind: 'track', points: track, scale };
+    }
+    if (!floorPlan || !uri) return null;
+    return { kind: 'plan', image: { ...floorPlan, uri }, ...planPointsOf(samples, steps) };
+  }, [kind, floorPlan, uri, samples, steps]);
 }
 
 /** A session's track or plan, its figures and its steps, wherever the records came from. */
@@ -32,7 +36,7 @@ export function SessionView({
   results,
   children,
 }: SessionViewProps): ReactElement {
-  const map = useMemo(() => mapOf(records, planUri ?? null), [records, planUri]);
+  const map = useMapContent(records, planUri);
   return (
     <>
       {map && <MapPanel content={map} />}
