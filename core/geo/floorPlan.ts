@@ -16,3 +16,8 @@ export function tapToFraction(view: Viewport, image: Size, tap: Point): Point | 
   const fraction = { x: pixel.x / image.width, y: pixel.y / image.height };
   return [fraction.x, fraction.y].every((part) => part >= 0 && part <= 1) ? fraction : null;
 }
+
+/** The place in the middle of the view, which never leaves the image. */
+export function middleFraction({ center }: Viewport, image: Size): Point {
+  return { x: center.x / image.width, y: center.y / image.height };
+}

@@ -22,6 +22,9 @@ export const queryKeys = {
   locationPermission: ['locationPermission'],
   sessions: ['sessions'],
   driveRecovery: ['driveRecovery'],
+  walk: (id: string): string[] => ['sessions', 'walk', id],
+  floorPlan: (id: string): string[] => ['floorPlan', id],
+  buildingOrder: (id: string | null): unknown[] => ['buildingOrder', id],
   sessionList: ['sessions', 'list'],
   session: (id: string): string[] => ['sessions', 'whole', id],
 } as const;

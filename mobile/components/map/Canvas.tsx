@@ -24,6 +24,8 @@ interface CanvasProps {
   draw: (view: Viewport) => ReactNode;
   /** Goes under the drawing, beside the buttons. */
   caption?: (view: Viewport) => ReactNode;
+  /** A row of its own, under the buttons. */
+  tools?: (control: ViewportControl) => ReactNode;
   onTap?: (view: Viewport, point: Point) => void;
 }
 
@@ -86,7 +88,7 @@ function ZoomButtons({ control }: { control: ViewportControl }): ReactElement {
 
 /** A window on a flat world. Its buttons sit under the drawing, where they hide none of it. */
 export function Canvas(props: CanvasProps): ReactElement {
-  const { label, bounds, framing, still, touchableFoot, draw, caption, onTap } = props;
+  const { label, bounds, framing, still, touchableFoot, draw, caption, tools, onTap } = props;
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const control = useViewport(bounds, size, framing);
   const measured = size.width > 0 && size.height > 0;
@@ -109,6 +111,7 @@ export function Canvas(props: CanvasProps): ReactElement {
         <View className="flex-1">{measured && caption?.(control.view)}</View>
         {!still && <ZoomButtons control={control} />}
       </View>
+      {measured && tools?.(control)}
     </>
   );
 }

@@ -30,6 +30,8 @@ export interface PlanContent {
   scale: SignalScale;
   /** Called with the fraction that was tapped. Taps beside the image are ignored. */
   onPick?: (fraction: Point) => void;
+  /** A picked fraction that has no value yet. */
+  pending?: Point;
 }
 
 export type GeoContent = PinContent | TrackContent | AreasContent;

@@ -9,15 +9,17 @@ import type { LocalOrder } from '@/repositories/workOrders';
 import { FinishButton } from './FinishButton';
 import { useMove } from './useMove';
 
+const TEST_ROUTES = { drive: '/drive', inbuilding: '/in-building' } as const;
+
 /** The assignee's next step: Accept, Start, then Complete. */
 export function AssigneeActions({ order }: { order: LocalOrder }): ReactElement {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
   const move = useMove(order);
-  const hasTest = order.type === 'drive';
   const openTest = (): void => {
     // A slow reply may come after the user has gone elsewhere, or been sent to sign-in.
-    if (hasTest && navigation.isFocused()) router.navigate(`/drive?workOrderId=${order.id}`);
+    if (navigation.isFocused())
+      router.navigate(`${TEST_ROUTES[order.type]}?workOrderId=${order.id}`);
   };
   const accept = (): void => move.mutate('accepted');
   const start = (): void => move.mutate('in_progress', { onSuccess: openTest });
@@ -33,7 +35,7 @@ export function AssigneeActions({ order }: { order: LocalOrder }): ReactElement 
       )}
       {order.status === 'in_progress' && (
         <>
-          {hasTest && <Button variant="quiet" label={t('openDrive')} onPress={openTest} />}
+          <Button variant="quiet" label={t(`openTest.${order.type}`)} onPress={openTest} />
           <FinishButton pill order={order} status="completed" />
         </>
       )}

@@ -16,6 +16,20 @@ export default {
     plan_one: 'Floor plan with {{count}} point',
     plan_other: 'Floor plan with {{count}} points',
   },
+  planFailed: {
+    title: 'The floor plan could not be shown',
+    message: 'Its image may be damaged. The measured points are not affected.',
+  },
+  aim: {
+    show: 'Place a point with buttons',
+    hide: 'Hide the placing buttons',
+    place: 'Cross at {{across}}% across, {{down}}% down',
+    left: 'Move the cross left',
+    up: 'Move the cross up',
+    down: 'Move the cross down',
+    right: 'Move the cross right',
+    pick: 'Measure at the cross',
+  },
   legend: {
     rsrp: { title: 'RSRP, dBm', best: '≥ {{limit}}', worst: '< {{limit}}' },
     latency: { title: 'Latency, ms', best: '≤ {{limit}}', worst: '> {{limit}}' },

@@ -19,7 +19,7 @@ export default {
   pendingHint: 'This status is saved here, and is sent when the server can be reached.',
   accept: 'Accept',
   start: 'Start',
-  openDrive: 'Open the drive test',
+  openTest: { drive: 'Open the drive test', inbuilding: 'Open the in-building test' },
   manage: 'Manage',
   assignTo: 'Assign to',
   assigned: 'Assignee changed',

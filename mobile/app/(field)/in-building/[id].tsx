@@ -1,0 +1,1 @@
+export { WalkSummaryScreen as default } from '@/features/inBuilding/WalkSummaryScreen';

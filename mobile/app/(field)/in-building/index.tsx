@@ -1,0 +1,1 @@
+export { InBuildingScreen as default } from '@/features/inBuilding/InBuildingScreen';
