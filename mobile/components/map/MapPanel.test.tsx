@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { Image } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { changePreferences } from '@/stores/preferences';
 import { renderPart } from '@/testing/render';
@@ -63,6 +64,15 @@ test('a tap on a zoomed plan gives a fraction of the image', async () => {
   fireEvent.press(screen.getByLabelText('Zoom in'));
   await tap(12, 312);
   expect(onPick.mock.calls).toEqual([[{ x: 0.25, y: 0.75 }]]);
+});
+
+test('a plan that fails to load says so, and can be tried again', async () => {
+  jest.spyOn(Image, 'getSize').mockImplementationOnce((_uri, _loaded, failed) => failed?.('bad'));
+  const image = { uri: 'file:///plan.jpg', width: 2000, height: 1000 };
+  renderPart(<MapPanel content={{ kind: 'plan', image, points: [], scale: 'latency' }} />);
+  expect(await screen.findByText('The floor plan could not be shown')).toBeTruthy();
+  fireEvent.press(screen.getByText('Retry'));
+  expect(await screen.findByLabelText('Floor plan with 0 points')).toBeTruthy();
 });
 
 test('without a token, even consent calls nothing of Mapbox', async () => {

@@ -82,7 +82,12 @@ function useImageCheck(uri: string): { failed: boolean; retry: () => void } {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const failed = failedUri === uri;
   useEffect(() => {
-    if (!failed) NativeImage.getSize(uri, () => {}, () => setFailedUri(uri));
+    if (!failed)
+      NativeImage.getSize(
+        uri,
+        () => {},
+        () => setFailedUri(uri),
+      );
   }, [uri, failed]);
   return { failed, retry: () => setFailedUri(null) };
 }
@@ -93,7 +98,13 @@ export function PlanMap({ plan }: { plan: PlanContent }): ReactElement {
   const [aiming, setAiming] = useState(false);
   const { failed, retry } = useImageCheck(plan.image.uri);
   if (failed) {
-    return <FailureView title={t('planFailed.title')} message={t('planFailed.message')} onRetry={retry} />;
+    return (
+      <FailureView
+        title={t('planFailed.title')}
+        message={t('planFailed.message')}
+        onRetry={retry}
+      />
+    );
   }
   const pick = (view: Viewport, tap: Point): void => {
     const fraction = tapToFraction(view, plan.image, tap);
@@ -101,7 +112,12 @@ export function PlanMap({ plan }: { plan: PlanContent }): ReactElement {
   };
   const aimSwitch = plan.onPick && (
     <View className="self-start">
-      <IconButton icon={Crosshair} color={aiming ? 'wine' : undefined} label={t(aiming ? 'aim.hide' : 'aim.show')} onPress={() => setAiming(!aiming)} />
+      <IconButton
+        icon={Crosshair}
+        color={aiming ? 'wine' : undefined}
+        label={t(aiming ? 'aim.hide' : 'aim.show')}
+        onPress={() => setAiming(!aiming)}
+      />
     </View>
   );
   return (

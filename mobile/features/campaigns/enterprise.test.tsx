@@ -75,6 +75,7 @@ function open(initialUrl: string) {
     '(consumer)/settings': AccountSection,
     '(consumer)/sign-in': SignInScreen,
     '(field)/drive': () => null,
+    '(field)/in-building': () => null,
     '(enterprise)/_layout': EnterpriseLayout,
     '(enterprise)/campaigns/index': CampaignsScreen,
     '(enterprise)/campaigns/[id]': () => null,
@@ -118,15 +119,13 @@ it('takes an order offline to its test, and sends the moves in order after a res
   ]);
 });
 
-it('moves an in-building order along without opening a test', async () => {
+it('opens the in-building test when such an order starts', async () => {
   order.type = 'inbuilding';
   await signInAs();
   const app = open('/work-orders/o');
   await press('Accept');
   await press('Start');
-  await screen.findByRole('button', { name: 'Complete' });
-  expect(app.getPathname()).toBe('/work-orders/o');
-  expect(screen.queryByRole('button', { name: /^Open the/ })).toBeNull();
+  await waitFor(() => expect(app.getPathnameWithParams()).toBe('/in-building?workOrderId=o'));
 });
 
 it('reports a waiting move that is refused, and keeps the measurements', async () => {

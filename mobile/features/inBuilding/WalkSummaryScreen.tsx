@@ -22,7 +22,7 @@ function Summary({ walk }: { walk: StoredSession }): ReactElement {
           <UploadNotice overview={walk} />
           <LossNotices planUri={planUri} lostCount={walk.lostCount} />
           <SessionView records={walk} planUri={planUri}>
-            <SessionExport records={{ ...walk, results: [] }} />
+            <SessionExport records={walk} />
           </SessionView>
         </>
       )}
@@ -36,7 +36,11 @@ export function WalkSummaryScreen(): ReactElement {
   const query = useStoredWalk(useLocalSearchParams<{ id: string }>().id);
   const stored = query.data;
   const missing = (
-    <EmptyView icon={SearchX} title={t('summary.missing')} message={t('drive:summary.missingHelp')} />
+    <EmptyView
+      icon={SearchX}
+      title={t('summary.missing')}
+      message={t('drive:summary.missingHelp')}
+    />
   );
   return (
     <Screen
