@@ -92,7 +92,10 @@ test('check 11: three taps on a rotated photo are saved, uploaded and seen by th
 
   const { session } = (await org.manager.call('listSessions', { query: {} })).items[0]!;
   const params = { id: session.id };
-  expect(session).toMatchObject({ workOrderId: order.id, floorPlan: { width: 2304, height: 3072 } });
+  expect(session).toMatchObject({
+    workOrderId: order.id,
+    floorPlan: { width: 2304, height: 3072 },
+  });
   const { items: samples } = await org.manager.call('listSamples', { params, query: {} });
   expect(samples.map(({ floorX, floorY }) => [floorX, floorY])).toEqual(
     MARKS.map(({ x, y }) => [expect.closeTo(x, 2), expect.closeTo(y, 2)]),

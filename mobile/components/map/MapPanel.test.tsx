@@ -31,6 +31,8 @@ async function show(content: MapContent) {
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  // The preset's stand-in for the native image loader has an outdated signature.
+  jest.spyOn(Image, 'getSize').mockImplementation();
   buildWith(undefined);
   await changePreferences({});
 });
@@ -67,7 +69,7 @@ test('a tap on a zoomed plan gives a fraction of the image', async () => {
 });
 
 test('a plan that fails to load says so, and can be tried again', async () => {
-  jest.spyOn(Image, 'getSize').mockImplementationOnce((_uri, _loaded, failed) => failed?.('bad'));
+  jest.mocked(Image.getSize).mockImplementationOnce((_uri, _loaded, failed) => failed?.('bad'));
   const image = { uri: 'file:///plan.jpg', width: 2000, height: 1000 };
   renderPart(<MapPanel content={{ kind: 'plan', image, points: [], scale: 'latency' }} />);
   expect(await screen.findByText('The floor plan could not be shown')).toBeTruthy();

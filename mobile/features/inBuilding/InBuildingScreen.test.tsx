@@ -45,7 +45,10 @@ function fakeContext(saved: File) {
 }
 
 const open = (url = '/in-building') =>
-  renderScreens({ 'in-building/index': InBuildingScreen, 'in-building/[id]': WalkSummaryScreen }, url);
+  renderScreens(
+    { 'in-building/index': InBuildingScreen, 'in-building/[id]': WalkSummaryScreen },
+    url,
+  );
 
 async function press(name: string) {
   const control = await screen.findByRole('button', { name, disabled: false });
