@@ -18,6 +18,11 @@ export interface AppSettings {
   timeouts?: Timeouts;
 }
 
+/** Takes the place of Ajv and Fastify's serializer, which are slow to load and check nothing here. */
+const noCompiler = () => (): never => {
+  throw new Error('A scope whose routes have schemas must set its own compilers');
+};
+
 /** The whole backend, not yet listening. It keeps no log of requests. */
 export function createApp(
   settings: AppSettings,
@@ -30,6 +35,9 @@ export function createApp(
     serverFactory: (handler) => listener.server.on('request', handler),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: replyWithError,
+    schemaController: {
+      compilersFactory: { buildValidator: noCompiler, buildSerializer: noCompiler },
+    },
   });
   app.addHook('preClose', async () => listener.dropConnections());
   app.setErrorHandler(replyWithError);

@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { tempFolder } from '../../server/testing/folders';
 import { buildServer } from './server';
 
-it('bundles core, drops old chunks, and loads only commander before a command runs', async () => {
+it('bundles core, drops old chunks, and loads only what each command needs', async () => {
   const folder = tempFolder({ 'old-chunk.js': '' });
   await buildServer(folder);
   const read = (name: string) => readFileSync(join(folder, name), 'utf8');
@@ -16,6 +16,10 @@ it('bundles core, drops old chunks, and loads only commander before a command ru
   const files = readdirSync(folder);
   expect(files).not.toContain('old-chunk.js');
   expect(files.flatMap(eagerImports).join()).not.toContain('@gaugelark');
-  const packages = eagerImports('cli.js').filter((path) => !path.startsWith('node:'));
-  expect(new Set(packages)).toEqual(new Set(['commander']));
+  const packagesOf = (start: string) => {
+    const paths = eagerImports(files.find((name) => name.startsWith(start))!);
+    return [...new Set(paths.filter((path) => !path.startsWith('node:')))].sort();
+  };
+  expect(packagesOf('cli')).toEqual(['commander']);
+  expect(packagesOf('runTest')).toEqual(['ipaddr.js', 'punycode/punycode.js']);
 });

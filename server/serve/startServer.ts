@@ -26,7 +26,6 @@ const authorityOf = (host: string, port: number): string =>
   `${isIPv6(host) ? `[${host}]` : host}:${port}`;
 
 async function listen(app: FastifyInstance, host: string, port: number): Promise<number> {
-  await app.ready();
   try {
     await app.listen({ host, port });
   } catch (error) {
@@ -37,19 +36,31 @@ async function listen(app: FastifyInstance, host: string, port: number): Promise
   return (app.server.address() as AddressInfo).port;
 }
 
+async function prepareApp(
+  settings: ServerSettings,
+  thread: ApiThread | null,
+): Promise<FastifyInstance> {
+  const { certificate, ipTools, local } = settings;
+  const [{ createApp }, credentials] = await Promise.all([
+    import('../app'),
+    certificate && loadCredentials(certificate),
+  ]);
+  const app = createApp(settings, credentials, thread && { thread, ipTools, local });
+  app.addHook('onClose', async () => thread?.close());
+  await app.ready();
+  return app;
+}
+
 async function startApp(
   settings: ServerSettings,
   thread: ApiThread | null,
 ): Promise<RunningServer> {
-  const { host, certificate, ipTools, local } = settings;
+  const { host, certificate } = settings;
   // The database opens on its own thread while this one loads the rest.
-  const [{ createApp }, credentials] = await Promise.all([
-    import('../app'),
-    certificate && loadCredentials(certificate),
+  const [, app] = await Promise.all([
     thread?.run('ready').catch((error: Error) => Promise.reject(new CommandError(error.message))),
+    prepareApp(settings, thread),
   ]);
-  const app = createApp(settings, credentials, thread && { thread, ipTools, local });
-  app.addHook('onClose', async () => thread?.close());
   if (certificate) keepCredentialsFresh(app.server as HttpsServer, certificate);
 
   const port = await listen(app, host, settings.port);
