@@ -121,6 +121,7 @@ test('a manager reassigns an order, cancels it and removes a member', async ({ p
 
   await button(page, 'Cancel order').click();
   await button(page, 'Keep it').click();
+  await expect(page.getByTestId('dialog-confirm')).toBeHidden();
   await expect(status(page)).toHaveText('Open');
   await button(page, 'Cancel order').click();
   await confirm(page);
