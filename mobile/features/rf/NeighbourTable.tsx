@@ -11,7 +11,12 @@ type Column = (typeof COLUMNS)[number];
 
 /** Beyond this, four columns no longer fit a small phone. */
 const MAX_TEXT_GROWTH = 1.3;
-const CELL = { pci: 'w-12', earfcn: 'flex-1', rsrp: 'flex-1', rsrq: 'flex-1' } as const;
+const CELL_CLASS: Record<Column, string> = {
+  pci: 'flex-[4]',
+  earfcn: 'flex-[7] text-right',
+  rsrp: 'flex-[6] text-right',
+  rsrq: 'flex-[5] text-right',
+};
 
 function isLevel(column: Column): column is 'rsrp' | 'rsrq' {
   return column in KPI_UNITS;
@@ -21,10 +26,6 @@ function cellText(neighbour: Neighbour, column: Column): string {
   const value = neighbour[column];
   if (value === null) return '–';
   return isLevel(column) ? formatKpi(column, value).value : `${value}`;
-}
-
-function classOf(column: Column): string {
-  return `${CELL[column]} ${column === 'pci' ? '' : 'text-right'}`;
 }
 
 export function NeighbourTable({ neighbours }: { neighbours: Neighbour[] }): ReactElement {
@@ -45,7 +46,7 @@ export function NeighbourTable({ neighbours }: { neighbours: Neighbour[] }): Rea
             variant="label"
             color="inkSoft"
             maxFontSizeMultiplier={MAX_TEXT_GROWTH}
-            className={classOf(column)}
+            className={CELL_CLASS[column]}
           >
             {t(`fields.${column}`)}
             {isLevel(column) && `\n${KPI_UNITS[column]}`}
@@ -70,14 +71,19 @@ function NeighbourRow({ neighbour }: { neighbour: Neighbour }): ReactElement {
     rsrq: text('rsrq'),
   });
   return (
-    <View accessible role="group" aria-label={label} className="flex-row border-t border-line py-2">
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      className="flex-row items-baseline border-t border-line py-2"
+    >
       {COLUMNS.map((column) => (
         <Text
           key={column}
           tabular
           variant={column === 'pci' ? 'strong' : 'body'}
           maxFontSizeMultiplier={MAX_TEXT_GROWTH}
-          className={classOf(column)}
+          className={CELL_CLASS[column]}
         >
           {text(column)}
         </Text>

@@ -81,9 +81,9 @@ function TestBody({ test, sameDevice }: { test: SpeedTest; sameDevice: boolean }
       {state.status === 'cancelled' && <Notice message={t('cancelled')} />}
       <PhasePills live={live} />
       <LiveGauge live={live} />
+      <TestSettingsNotice />
       {sameDevice && <SameDeviceNotice />}
       <LiveCards live={live} />
-      <TestSettingsNotice />
     </>
   );
 }

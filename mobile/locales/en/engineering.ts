@@ -80,7 +80,6 @@ export default {
     title: 'Network type',
     hint: 'Apps cannot choose between 3G, LTE and 5G. Set the preferred type in the system’s settings.',
     open: 'Open Network Settings',
-    elsewhere:
-      'This device does not let apps open its network settings. Choose the preferred type there yourself.',
+    elsewhere: 'This device does not let apps open those settings.',
   },
 } as const;
