@@ -8,7 +8,6 @@ import Download from 'lucide-react-native/icons/download';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { shareFile } from '@/services/shareFile';
@@ -31,19 +30,17 @@ export function SessionExport({ records }: { records: ExportedSession }): ReactE
   const file = useMutation({ mutationFn: (extension: Extension) => exportAs(extension, records) });
   return (
     <>
-      <View className="flex-row gap-2">
-        {(['csv', 'geojson'] as const).map((extension) => (
-          <Button
-            key={extension}
-            grow
-            variant="outline"
-            icon={Download}
-            label={t(`export.${extension}`)}
-            busy={file.isPending && file.variables === extension}
-            onPress={() => file.mutate(extension)}
-          />
-        ))}
-      </View>
+      {(['csv', 'geojson'] as const).map((extension) => (
+        <Button
+          key={extension}
+          variant="outline"
+          icon={Download}
+          label={t(`export.${extension}`)}
+          busy={file.isPending && file.variables === extension}
+          onPress={() => file.mutate(extension)}
+        />
+      ))}
+
       {file.error && (
         <Notice tone="danger" title={t('export.failed')} message={file.error.message} />
       )}
