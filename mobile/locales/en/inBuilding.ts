@@ -19,7 +19,7 @@ export default {
   },
   refusals: {
     notImage: {
-      title: 'This file is not an image',
+      title: 'This file is not an image that the app can open',
       message: 'Choose a JPEG or PNG. If the plan is a PDF, take a screenshot of it.',
     },
     tooManyBytes: {
