@@ -37,20 +37,22 @@ test('a member’s records wait, go on Send now, report a refusal and follow a d
   await org.manager.send(entryOf('session', { id: 'taken' }));
   await storeDrives(page, { memberId: userId, serverUrl: server.url }, ['taken', 'own']);
 
+  await page.clock.install();
   await page.route('**/sync', (route) => route.abort());
   await signIn(page, server, email);
   const waiting = page.getByTestId('sync-waiting');
   await expect(waiting).toContainText(/10 records wait to be sent.*The server did not answer/);
   await expectAccessible(page);
+  // With the page's timers standing still, only the tap can start another try.
+  await page.clock.pauseAt(Date.now() + 5000);
+  await expect(button(page, 'Send now')).toBeEnabled();
   await page.unroute('**/sync');
-  // A retry may come first, and take the button with it.
-  await button(page, 'Send now').evaluateAll((all) =>
-    all.forEach((one) => (one as HTMLElement).click()),
-  );
+  await button(page, 'Send now').dispatchEvent('click');
+  await expect.poll(() => org.manager.allSamples('own').catch(() => [])).toHaveLength(3);
+  await page.clock.resume();
   await expect(waiting).toHaveCount(0);
   const refused = page.getByTestId('sync-refused');
   await expect(refused).toContainText(/1 item could not be sent.*belongs to another member/s);
-  expect(await org.manager.allSamples('own')).toHaveLength(3);
   expect(await resultsOnServer()).toHaveLength(1);
   await button(page, 'Dismiss').click();
   await expect(refused).toHaveCount(0);

@@ -30,7 +30,11 @@ function troubleOf(error: unknown): Trouble {
 }
 
 const link: SyncLink = {
-  call: (name, input, { owner, signal }) => callApi(name, input, { owner, signal }),
+  async call(name, input, { owner, signal }) {
+    const reply = await callApi(name, input, { owner, signal });
+    useSyncStatus.setState(({ answerCount }) => ({ answerCount: answerCount + 1 }));
+    return reply;
+  },
   troubleOf,
 };
 const sender = new BatchSender(link, recordingClock);

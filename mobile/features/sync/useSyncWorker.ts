@@ -7,7 +7,15 @@ import { useIdentity } from '@/stores/identity';
 import { useSyncStatus } from '@/stores/syncStatus';
 import { watchWorkChanges } from '@/stores/workChanges';
 
-const CHANGED_BY_A_ROUND = [queryKeys.unsentWork, queryKeys.sessions, queryKeys.diagnosticRuns];
+/** Reading a long session again is costly, so a round that sent nothing is not reported. */
+function watchUploads(listener: () => void): () => void {
+  let reported = useSyncStatus.getState().answerCount;
+  return useSyncStatus.subscribe(({ sending, answerCount }) => {
+    if (sending || answerCount === reported) return;
+    reported = answerCount;
+    listener();
+  });
+}
 
 /** Runs sync while a member is signed in, and keeps the screens up to date with it. */
 export function useSyncWorker(): void {
@@ -17,7 +25,7 @@ export function useSyncWorker(): void {
     if (!isMember) return;
     const refresh = (queryKey: QueryKey): void => void client.invalidateQueries({ queryKey });
     const stops = [
-      useSyncStatus.subscribe(({ sending }) => sending || CHANGED_BY_A_ROUND.forEach(refresh)),
+      watchUploads(() => [queryKeys.unsentWork, queryKeys.sessions].forEach(refresh)),
       watchWorkChanges(() => refresh(queryKeys.unsentWork)),
       watchNewWork((kindName) => {
         refresh(queryKeys.unsentWork);
