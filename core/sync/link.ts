@@ -9,7 +9,7 @@ export interface Errand {
 
 /**
  * What a failure means for sync:
- * - `cut`: offline, paused or signed out, so no other call would fare better;
+ * - `cut`: offline, paused, signed out or turned away for now, so no other call would fare better;
  * - `silent`: no proper answer in time, which a smaller request may mend;
  * - `tooLarge` and `refused`: the server said no, and the error's message is its reason;
  * - `other`: anything else, which may concern this one call alone.

@@ -11,7 +11,7 @@ import { outbox } from './syncOutbox';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
-let server: 'up' | 'down' | 'hanging' | 'expired';
+let server: 'up' | 'down' | 'hanging' | 'expired' | 'full';
 let uploads: { token: string; signal: AbortSignal }[];
 let stop: () => void;
 
@@ -28,8 +28,9 @@ beforeEach(async () => {
     if (server === 'down') throw new Error('Network request failed');
     if (server === 'hanging')
       await new Promise((_, fail) => init.signal.addEventListener('abort', fail));
-    const text = async () => JSON.stringify({ outcomes: [{ status: 'stored' }] });
-    return { status: server === 'expired' ? 401 : 200, headers: new Map(), text } as never;
+    const text = async () => JSON.stringify({ outcomes: [{ status: 'stored' }], message: 'Full' });
+    const status = { expired: 401, full: 507 }[server as string] ?? 200;
+    return { status, headers: new Map(), text } as never;
   });
   await outbox.results.save(sampleResult(), await signInAs());
 });
@@ -91,6 +92,14 @@ it("keeps a member's work through a 401 and another member's sign-in, and then s
   await pass();
   expect(uploads.map(({ token }) => token)).toEqual(['Bearer test-token', 'Bearer fresh']);
   expect([await countAllUnsent(), await isSynced()]).toEqual([0, true]);
+});
+
+it('gives a full server’s reason, and keeps the record until there is room', async () => {
+  await startWith('full');
+  expect(useSyncStatus.getState().failure?.message).toBe('Full');
+  server = 'up';
+  await pass(2000);
+  expect(await isSynced()).toBe(true);
 });
 
 it('has stopped by the time an erasing task runs', async () => {

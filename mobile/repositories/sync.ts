@@ -19,12 +19,14 @@ import { flushStatusMoves, readStatusMoves } from './statusMoves';
 import { outbox } from './syncOutbox';
 
 const TOO_LARGE = 413;
+/** A server that is busy, stopping or full would say the same to every other upload. */
+const NOT_NOW = [429, 503, 507];
 
 function troubleOf(error: unknown): Trouble {
   if (!(error instanceof CallFailure)) return 'other';
   const { problem, status } = error;
   if (problem === 'unreachable' || problem === 'foreign') return 'silent';
-  if (problem !== 'refused') return 'cut';
+  if (problem !== 'refused' || NOT_NOW.includes(status ?? 0)) return 'cut';
   if (status === TOO_LARGE) return 'tooLarge';
   return isFinalRefusal(error) ? 'refused' : 'other';
 }

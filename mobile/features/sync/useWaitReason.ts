@@ -13,5 +13,6 @@ export function useWaitReason(): string {
   if (testing) return t('reasons.testing');
   if (sending) return t('reasons.sending');
   if (failedAs(failure, 'offline')) return t('reasons.offline');
+  if (failedAs(failure, 'unreachable')) return t('reasons.unreachable');
   return failure ? t('reasons.failed', { reason: failure.message }) : t('reasons.soon');
 }

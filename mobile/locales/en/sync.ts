@@ -8,6 +8,7 @@ export default {
     soon: 'Sending starts by itself.',
     sending: 'Sending…',
     offline: 'No connection. Sending starts when it returns.',
+    unreachable: 'The server did not answer. Another try follows by itself.',
     testing: 'Sending waits until the speed test ends.',
     expired: 'Sending starts once you sign in again.',
     failed: 'The last try failed, and another follows by itself. {{reason}}',
@@ -16,7 +17,7 @@ export default {
     title_one: '1 item could not be sent in full',
     title_other: '{{count}} items could not be sent in full',
     planMissing: 'The floor plan is no longer on this device.',
-    kept: 'Nothing was removed from this device. The rest is sent as usual.',
+    kept: 'Your records stay on this device, and the rest is sent as usual.',
     dismiss: 'Dismiss',
   },
   session: {
