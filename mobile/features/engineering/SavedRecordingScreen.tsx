@@ -11,6 +11,7 @@ import { useStoredDrive, type StoredDrive } from '@/features/drive/queries';
 import { SessionExport } from '@/features/sessions/SessionExport';
 import { SessionFiguresCard } from '@/features/sessions/SessionFiguresCard';
 import { UploadNotice } from '@/features/sessions/UploadNotice';
+import { UploadAction } from '@/features/sync/UploadAction';
 import { useFormat } from '@/features/units/useFormat';
 import { SignalHistory } from './SignalHistory';
 
@@ -23,7 +24,11 @@ export function SavedRecordingScreen(): ReactElement {
     <EmptyView icon={SearchX} title={t('saved.missing')} message={t('saved.missingHelp')} />
   );
   return (
-    <Screen title={t('saved.title')} subtitle={startedAt && time(startedAt)}>
+    <Screen
+      title={t('saved.title')}
+      subtitle={startedAt && time(startedAt)}
+      footer={query.data?.unsentCount ? <UploadAction overview={query.data} /> : null}
+    >
       <QueryView query={query}>
         {(stored) => (stored ? <SavedRecording stored={stored} /> : missing)}
       </QueryView>

@@ -11,7 +11,7 @@ import { installFakeProbe } from '@/modules/device-probe/testing/fakeProbe';
 import { listSessions, readSession } from '@/repositories/sessions';
 import { measureResult, type TestRequest } from '@/repositories/speedTests';
 import { keyValueStore } from '@/services/keyValueStore';
-import { changePreferences, loadPreferences } from '@/stores/preferences';
+import { changePreferences } from '@/stores/preferences';
 import { setNetwork } from '@/testing/fakeNetwork';
 import { renderScreens } from '@/testing/render';
 import { EngineeringScreen } from './EngineeringScreen';
@@ -86,7 +86,7 @@ test('after its warning, each setting changes the test, and off restores the pla
 
   await turn(true);
   await press('Cancel');
-  expect((await loadPreferences()).engineeringMode).toBe(false);
+  expect(screen.queryByText('Open Engineering Mode')).toBeNull();
   await turn(true);
   await press('Turn On');
   await press('Open Engineering Mode');
