@@ -3,7 +3,7 @@ import type { ResultSummary } from '@gaugelark/core/storage/resultKind';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -24,6 +24,10 @@ import { UnreadNotices } from './UnreadNotices';
 import { NO_FILTERS, useFilteredResults, type FilteredResults } from './useFilteredResults';
 
 const NO_RESULTS: ResultSummary[] = [];
+/** The list places every row that it is given, so the rest wait until the user scrolls near them. */
+const FIRST_ROWS = 200;
+/** A phone's default. A browser's is twice this, and doubles the rows drawn at each change. */
+const DRAW_DISTANCE = 250;
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation('history');
@@ -87,9 +91,14 @@ interface ResultsProps {
 function Results({ list, filtered, selected, onPress }: ResultsProps): ReactElement {
   const { t } = useTranslation('history');
   const { shown, change } = filtered;
+  const [whole, setWhole] = useState(false);
+  const rows = useMemo(() => (whole ? shown : shown.slice(0, FIRST_ROWS)), [shown, whole]);
   return (
     <List
-      data={shown}
+      data={rows}
+      drawDistance={DRAW_DISTANCE}
+      onEndReachedThreshold={3}
+      onEndReached={() => rows.length < shown.length && setWhole(true)}
       keyExtractor={(result) => result.id}
       renderItem={({ item }) => (
         <HistoryRow result={item} checked={selected?.includes(item.id)} onPress={onPress} />

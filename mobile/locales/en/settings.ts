@@ -93,7 +93,7 @@ export default {
     action: 'Delete all local data',
     question: 'Delete all local data?',
     effect:
-      'Every result, report, session, file and setting on this device is deleted, also those of members who have signed out. Recording stops and you are signed out. This cannot be undone.',
+      'Every user’s records, files and settings go. Recording stops and you are signed out. This cannot be undone.',
     confirm: 'Delete everything',
     unsent_one: '{{count, number}} item has not reached its server, and will be lost.',
     unsent_other: '{{count, number}} items have not reached their server, and will be lost.',
