@@ -2,19 +2,21 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 export interface CommandOptions {
   /** Run the bundle from `npm run build`, and not the source. */
   built?: boolean;
+  /** The package's folder, if it is not this checkout. */
+  root?: string;
   env?: Record<string, string>;
 }
 
 /** Starts `gaugelark` as a process of its own. */
-export function spawnCommand(args: string[], { built, env }: CommandOptions = {}) {
+export function spawnCommand(args: string[], { built, env, root = ROOT }: CommandOptions = {}) {
   const entry = built ? ['dist/cli.js'] : ['--import', 'tsx', 'server/cli.ts'];
   const child = spawn(process.execPath, [...entry, ...args], {
-    cwd: ROOT,
+    cwd: root,
     // A developer's own database and mail server are never the tests'.
     env: { ...process.env, DATABASE_URL: '', SMTP_URL: '', ...env },
   });
