@@ -26,7 +26,7 @@ export const transferDetailSchema = z.object({
   /** Median round trip during the transfer; null when no probe was answered. */
   loadedLatencyMs: amountSchema.nullable(),
   /** What kept the figure from being the link's own, or cut the transfer short. */
-  limitedBy: z.enum(['device', 'dataLimit']).nullable(),
+  limitedBy: z.enum(['device', 'dataLimit', 'distance']).nullable(),
 });
 export type TransferDetail = z.infer<typeof transferDetailSchema>;
 

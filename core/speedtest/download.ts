@@ -7,12 +7,17 @@ import { Trace } from './trace';
 
 /** Counts a download as it arrives, and drops each chunk. */
 export class DownloadChannel implements Channel {
-  readonly trace = new Trace();
+  readonly trace: Trace;
   peakStreams = 0;
   private openStreams = 0;
   private firstByteAtMs: number | null = null;
 
-  constructor(private readonly endpoint: Endpoint) {}
+  constructor(
+    private readonly endpoint: Endpoint,
+    roundTripMs: number,
+  ) {
+    this.trace = new Trace(roundTripMs);
+  }
 
   get nowMs(): number | null {
     const { firstByteAtMs } = this;

@@ -1,7 +1,8 @@
 import type { Measurement } from '../records/testResult';
+import { connectionsFor, type TestContext } from './directions';
 import { SpeedTestError } from './failure';
 import { testOptionsSchema, type TestOptions } from './options';
-import { connectionsFor, measure, type TestContext } from './phases';
+import { measure } from './phases';
 import type { EnginePlatform } from './platform';
 import { openConnections } from './probes';
 import type { Progress } from './progress';
@@ -46,8 +47,11 @@ async function measureAnywhere(
   scope: Scope,
 ): Promise<Omit<Measurement, 'elapsedMs'>> {
   const { platform, homeUrl } = request;
-  const open = (url: string): Promise<void> =>
-    openConnections({ platform, url }, scope, connectionsFor(context, 'download'));
+  // At home, the request for the list opens one of them.
+  const open = (url: string): Promise<void> => {
+    const count = connectionsFor(context, 'download') - (url === homeUrl ? 1 : 0);
+    return openConnections({ platform, url }, scope, count);
+  };
 
   // The home server is mostly the one tested, so its connections open while it sends the list.
   const listing = candidatesFor(request, scope);
@@ -80,7 +84,7 @@ export async function runSpeedTest(request: SpeedTestRequest): Promise<Measureme
   const startedAtMs = platform.clock.nowMs();
   const figures = await runScoped(platform.clock, signal, (scope) => {
     reporter.enter('connecting');
-    return measureAnywhere(request, { platform, options, reporter }, scope);
+    return measureAnywhere(request, { platform, options, reporter, startedAtMs }, scope);
   });
   const { uploadMbps, bytesUsed, download, upload } = figures;
   const curves = { download: download.curve, upload: upload.curve };

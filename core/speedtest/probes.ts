@@ -10,6 +10,9 @@ const STRAGGLER_WAIT_MS = 1500;
 /** The longest wait for the download's queue to empty before the upload starts. */
 const DRAIN_LIMIT_MS = 3000;
 
+/** Far more than TCP's first window, which is all that gets sent. */
+const ABANDONED_BYTES = 1_000_000;
+
 export interface Probe {
   url: string;
   roundTripMs: number;
@@ -47,6 +50,23 @@ export function openConnections(endpoint: Endpoint, parent: Scope, count: number
       Promise.allSettled(probes),
       scope.sleep(STRAGGLER_WAIT_MS + first.roundTripMs),
     ]);
+  });
+}
+
+/** Closes idle connections in the one way that `fetch` has: by abandoning a reply on each. */
+export async function closeConnections(
+  endpoint: Endpoint,
+  parent: Scope,
+  count: number,
+): Promise<void> {
+  await parent.run((scope) => {
+    scope.failAfter(CONNECT_TIMEOUT_MS, 'stalled');
+    const query = { bytes: ABANDONED_BYTES };
+    return Promise.all(
+      Array.from({ length: count }, () =>
+        request(endpoint, scope, SPEEDTEST_PATHS.download, { query }),
+      ),
+    );
   });
 }
 

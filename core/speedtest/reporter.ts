@@ -16,7 +16,6 @@ const MAX_LAG_MS = 700;
 export class Reporter {
   snapshot: Progress = STARTING;
   private dueAtMs = -Infinity;
-  private earlierBytes = 0;
 
   constructor(
     private readonly clock: Clock,
@@ -31,7 +30,6 @@ export class Reporter {
   }
 
   enter(phase: Phase, change: Partial<Progress> = {}): void {
-    this.earlierBytes = change.bytesUsed ?? 0;
     this.set({ ...change, phase, fraction: 0, liveMbps: null });
   }
 
@@ -39,7 +37,11 @@ export class Reporter {
     if (this.clock.nowMs() >= this.dueAtMs) this.set({ fraction });
   }
 
-  follow(direction: Direction, { trace, nowMs, settledMs, span }: TransferState): void {
+  follow(
+    direction: Direction,
+    { trace, nowMs, settledMs, span }: TransferState,
+    earlierBytes: number,
+  ): void {
     const shownMs = Math.max(settledMs, nowMs - MAX_LAG_MS);
     if (this.clock.nowMs() < this.dueAtMs || shownMs <= 0) return;
     const { fraction, curves } = this.snapshot;
@@ -49,7 +51,7 @@ export class Reporter {
       fraction: Math.max(fraction, span ? Math.min(1, shownMs / span.endMs) : 0),
       liveMbps: mbpsBetween(trace, shownMs - windowMs, shownMs),
       curves: { ...curves, [direction]: curve },
-      bytesUsed: this.earlierBytes + trace.totalBytes,
+      bytesUsed: earlierBytes + trace.totalBytes,
     });
   }
 }

@@ -1,12 +1,13 @@
 import { mean } from '../statistics';
+import { leadInMs } from './leadIn';
 import { OPTION_RANGES } from './options';
-import { SHORT_ROUND_TRIP_MS, WARM_UP_MS } from './plan';
-import { mbpsBetween, stepMbps, type Span } from './throughput';
+import { repairMs, WARM_UP_MS } from './plan';
+import { bytesInFlight, mbpsBetween, stepMbps, type Span } from './throughput';
 import type { Trace } from './trace';
 
 const MIN_DURATION_MS = OPTION_RANGES.durationS.min * 1000;
 
-/** An unsteady link runs until here. BBR pauses at 10 s, which would cost more than it gains. */
+/** An unsteady link runs until here. */
 const AUTO_MAX_DURATION_MS = 8000;
 
 /** An automatic transfer grows by this much at a time, and steadiness is judged in such steps. */
@@ -15,33 +16,34 @@ const STEP_MS = 500;
 /** Steady means that the standard error of the steps' mean is below this share of it. */
 const STEADY_ERROR = 0.01;
 
-/** Slow start doubles each round trip, so growth below this over two of them is a plateau. */
-const PLATEAU_GROWTH = 1.5;
+/** BBR all but stops a connection this long after it last saw an empty queue, as at its opening. */
+const PAUSE_AFTER_MS = 10_000;
 
-/** Round trips that TCP takes from the plateau to repair its overshoot. */
-const RECOVERY_ROUND_TRIPS = 2;
+/** The pause takes 200 ms and two round trips, and may come three more late. */
+const PAUSE_MS = 200;
+const PAUSE_ROUND_TRIPS = 5;
 
-/** No ramp takes more round trips than this. */
-const MAX_RAMP_ROUND_TRIPS = 16;
+/** A pausing sender keeps four packets under way. A link that holds little more stays full. */
+const PAUSE_MATTERS_ABOVE_BYTES = 30_000;
 
-/**
- * When the timed transfer starts on its trace, or null while that is not known. On a long round
- * trip TCP's ramp outlasts the warm-up second, so the connections get an untimed lead-in first.
- */
-export function leadInMs(trace: Trace, settledMs: number, roundTripMs: number): number | null {
-  if (roundTripMs <= SHORT_ROUND_TRIP_MS) return 0;
-  const mbpsOfRounds = (last: number): number =>
-    mbpsBetween(trace, (last - 2) * roundTripMs, last * roundTripMs);
-  for (let round = 4; round * roundTripMs <= settledMs; round++) {
-    const level = mbpsOfRounds(round) < PLATEAU_GROWTH * mbpsOfRounds(round - 2);
-    if (level || round === MAX_RAMP_ROUND_TRIPS) {
-      return Math.max(0, (round + RECOVERY_ROUND_TRIPS) * roundTripMs - WARM_UP_MS);
-    }
-  }
-  return null;
+/** On a near link the ramp is over by now, and streams that join sooner need no more warm-up. */
+const NEAR_RAMP_MS = 400;
+
+/** Streams that join later get this many round trips, and at least the warm-up's time. */
+const JOIN_ROUND_TRIPS = 8;
+
+/** They helped if the rate grew by this much. */
+const JOIN_GAIN = 1.1;
+
+export interface SchedulePlan {
+  roundTripMs: number;
+  /** Null leaves the duration to the link's steadiness. */
+  durationS: number | null;
+  /** How long the streams' connections had been open when the transfer was asked for. */
+  connectionAgeMs: number;
 }
 
-function isSteady(trace: Trace, { startMs, endMs }: Span): boolean {
+export function isSteady(trace: Trace, { startMs, endMs }: Span): boolean {
   const steps = stepMbps(trace, { startMs: startMs + WARM_UP_MS, endMs }, STEP_MS);
   const average = mean(steps) ?? 0;
   const variance = mean(steps.map((mbps) => (mbps - average) ** 2)) ?? 0;
@@ -52,13 +54,15 @@ function isSteady(trace: Trace, { startMs, endMs }: Span): boolean {
 export class Schedule {
   private startMs: number | null = null;
   private durationMs: number;
+  private pauseAtMs: number;
+  private joinedAtMs: number | null = null;
 
   constructor(
     private readonly trace: Trace,
-    private readonly roundTripMs: number,
-    private readonly fixedDurationS: number | null,
+    private readonly plan: SchedulePlan,
   ) {
-    this.durationMs = fixedDurationS === null ? MIN_DURATION_MS : fixedDurationS * 1000;
+    this.durationMs = plan.durationS === null ? MIN_DURATION_MS : plan.durationS * 1000;
+    this.pauseAtMs = PAUSE_AFTER_MS - plan.connectionAgeMs;
   }
 
   /** The span as now planned; null during a lead-in whose end is not known yet. */
@@ -67,14 +71,53 @@ export class Schedule {
     return startMs === null ? null : { startMs, endMs: startMs + durationMs };
   }
 
+  isPastRamp(nowMs: number): boolean {
+    return this.startMs !== null && nowMs >= NEAR_RAMP_MS;
+  }
+
+  /** Takes in that more streams have started. */
+  noteJoin(atMs: number): void {
+    if (atMs >= NEAR_RAMP_MS) this.joinedAtMs = atMs;
+  }
+
   /** Takes in that the count is final up to `settledMs`. Returns the span once it is complete. */
   advance(settledMs: number): Span | null {
-    this.startMs ??= leadInMs(this.trace, settledMs, this.roundTripMs);
+    if (this.startMs === null) this.startAt(leadInMs(this.trace, this.plan.roundTripMs));
+    if (this.joinedAtMs !== null && !this.judgeJoin(this.joinedAtMs, settledMs)) return null;
     for (let span = this.span; span && span.endMs <= settledMs; span = this.span) {
-      const mayGrow = this.fixedDurationS === null && this.durationMs < AUTO_MAX_DURATION_MS;
-      if (!mayGrow || isSteady(this.trace, span)) return span;
+      if (!this.mayGrow(span) || isSteady(this.trace, span)) return span;
       this.durationMs += STEP_MS;
     }
     return null;
+  }
+
+  private mayGrow({ endMs }: Span): boolean {
+    const { durationS, roundTripMs } = this.plan;
+    const settlesByMs = endMs + STEP_MS + repairMs(roundTripMs) / 2;
+    const room = this.durationMs < AUTO_MAX_DURATION_MS && settlesByMs <= this.pauseAtMs;
+    return durationS === null && room;
+  }
+
+  /** The sender's pause says nothing of the link, so a span too late to end before it follows it. */
+  private startAt(startMs: number | null): void {
+    const { roundTripMs } = this.plan;
+    this.startMs = startMs;
+    if (startMs === null || startMs + MIN_DURATION_MS <= this.pauseAtMs) return;
+    if (bytesInFlight(this.trace, roundTripMs) < PAUSE_MATTERS_ABOVE_BYTES) return;
+    const resumedMs = this.pauseAtMs + PAUSE_MS + PAUSE_ROUND_TRIPS * roundTripMs;
+    this.startMs = Math.max(startMs, resumedMs - WARM_UP_MS);
+    this.pauseAtMs = startMs + WARM_UP_MS + PAUSE_AFTER_MS;
+  }
+
+  /** Starts the span anew if late streams changed the rate. False while it is too early to tell. */
+  private judgeJoin(joinedAtMs: number, settledMs: number): boolean {
+    const { roundTripMs } = this.plan;
+    const rampedMs = joinedAtMs + Math.max(WARM_UP_MS, JOIN_ROUND_TRIPS * roundTripMs);
+    if (this.startMs === null || settledMs < rampedMs + WARM_UP_MS) return false;
+    this.joinedAtMs = null;
+    const before = mbpsBetween(this.trace, joinedAtMs / 2, joinedAtMs);
+    const after = mbpsBetween(this.trace, rampedMs, rampedMs + WARM_UP_MS);
+    if (after > JOIN_GAIN * before) this.startAt(Math.max(this.startMs, rampedMs - WARM_UP_MS));
+    return true;
   }
 }

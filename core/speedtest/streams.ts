@@ -1,7 +1,6 @@
 import type { Channel, RequestTiming } from './channel';
 import { failedWith } from './failure';
-import { toMbps } from './formulas';
-import { ONE_STREAM_BELOW_MBPS } from './plan';
+import { AUTO_STREAMS } from './plan';
 import type { Scope } from './scope';
 
 /** Dropped streams are reopened this often in all. More drops mean that the connection is gone. */
@@ -10,13 +9,10 @@ const MAX_REOPENS = 2;
 /** Under a data limit each stream's share is split this often, so little of it goes unused. */
 const REQUESTS_PER_SHARE = 3;
 
-/** The first TLS record shows no rate, since the clock starts when it is whole. */
-const FIRST_RECORD_BYTES = 16_384;
-
 export interface StreamPlan {
+  /** The streams that start at once, and how many there may be if the link calls for more. */
   streams: number;
-  /** Whether the link seems slow, so that one stream runs until it proves otherwise. */
-  seemsSlow: boolean;
+  maxStreams: number;
   requestBytes: number;
   /** Whether the user chose the size, so that even the first requests must have it. */
   exactSize: boolean;
@@ -28,33 +24,29 @@ export class StreamPool {
   readonly timings: RequestTiming[] = [];
   /** When, on the trace, the first stream ran out of budget. The link is not full after that. */
   exhaustedAtMs: number | null = null;
+  started = 0;
   private remainingBytes: number;
   private reopensLeft: number;
-  private started = 0;
 
   constructor(
     private readonly channel: Channel,
     private readonly plan: StreamPlan,
   ) {
     this.remainingBytes = Math.floor(plan.budgetBytes);
-    this.reopensLeft = Math.min(MAX_REOPENS, plan.streams - 1);
+    this.reopensLeft = Math.min(MAX_REOPENS, plan.maxStreams - 1);
   }
 
-  /** Starts the streams that are due. Late starters share the link badly, so mostly that is all. */
-  fill(scope: Scope): void {
-    const { trace, nowMs } = this.channel;
-    const fast =
-      nowMs !== null &&
-      toMbps(trace.totalBytes - FIRST_RECORD_BYTES, nowMs) > ONE_STREAM_BELOW_MBPS;
-    const due = this.plan.seemsSlow && !fast ? 1 : this.plan.streams;
-    while (this.started < due) scope.spawn(this.run(scope, this.started++));
+  /** Starts streams until so many run. */
+  widen(scope: Scope, streams: number): void {
+    while (this.started < streams) scope.spawn(this.run(scope, this.started++));
   }
 
   private async run(scope: Scope, stream: number): Promise<void> {
-    const { streams, requestBytes, exactSize, budgetBytes } = this.plan;
+    const { requestBytes, exactSize, budgetBytes } = this.plan;
+    const streams = Math.max(this.plan.streams, AUTO_STREAMS.fast, stream + 1);
     const size = Math.min(requestBytes, budgetBytes / streams / REQUESTS_PER_SHARE);
     // Unequal first files keep the streams from all pausing between requests at the same moment.
-    let wanted = exactSize ? size : (size * (stream + 1)) / streams;
+    let wanted = exactSize ? size : size * (1 - stream / (2 * streams));
     for (; this.remainingBytes > 0; wanted = size) {
       const bytes = Math.min(Math.ceil(wanted), this.remainingBytes);
       this.remainingBytes -= bytes;

@@ -12,13 +12,23 @@ export function tidyOrNull(value: number | null): number | null {
   return value === null ? null : tidy(value);
 }
 
+function limitOf({
+  deviceFellBehind,
+  cutShort,
+  tooDistant,
+}: TransferSamples): TransferDetail['limitedBy'] {
+  if (deviceFellBehind) return 'device';
+  if (cutShort) return 'dataLimit';
+  return tooDistant ? 'distance' : null;
+}
+
 export function transferDetail(samples: TransferSamples): TransferDetail {
-  const { trace, span, deviceFellBehind, cutShort } = samples;
+  const { trace, span } = samples;
   return {
     curve: curveOf(trace, span),
     durationMs: Math.round(span.endMs - span.startMs),
     streams: samples.peakStreams,
     loadedLatencyMs: tidyOrNull(median(samples.loadedRoundTripsMs)),
-    limitedBy: deviceFellBehind ? 'device' : cutShort ? 'dataLimit' : null,
+    limitedBy: limitOf(samples),
   };
 }

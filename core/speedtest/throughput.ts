@@ -16,6 +16,13 @@ export function mbpsBetween(trace: Trace, fromMs: number, toMs: number): number 
   return toMbps(trace.bytesBy(toMs) - trace.bytesBy(fromMs), toMs - fromMs);
 }
 
+/** The bytes that the path has lately carried in one round trip. */
+export function bytesInFlight(trace: Trace, roundTripMs: number): number {
+  const windowMs = Math.max(500, 2 * roundTripMs);
+  const fromMs = Math.max(0, trace.lastArrivalMs() - windowMs);
+  return ((trace.totalBytes - trace.bytesBy(fromMs)) * roundTripMs) / windowMs;
+}
+
 /** The figure: all bytes after the warm-up second, over all the time after it. */
 export function measuredMbps(trace: Trace, { startMs, endMs }: Span): number {
   return mbpsBetween(trace, startMs + WARM_UP_MS, endMs);

@@ -1,53 +1,18 @@
 import { sum } from '../statistics';
 import type { Arrival } from './protocol';
+import { StreamTrace } from './streamTrace';
 
-/** Chunks this close together were released together, by TLS or by TCP after a repair. */
-const BURST_MS = 20;
-
-interface StreamTrace {
-  /** When each burst ended, and the stream's running total by then. */
-  atMs: number[];
-  total: number[];
-  burstStartMs: number;
-  longestGapMs: number;
-  /** The running total that `takeNew` has handed out. */
-  taken: number;
-}
-
-function totalBy({ atMs, total }: StreamTrace, whenMs: number): number {
-  let next = 0;
-  for (let end = atMs.length; next < end;) {
-    const middle = (next + end) >> 1;
-    if (atMs[middle]! <= whenMs) next = middle + 1;
-    else end = middle;
-  }
-  const [fromMs, from] = [atMs[next - 1] ?? 0, total[next - 1] ?? 0];
-  if (next === atMs.length) return from;
-  return from + ((total[next]! - from) * (whenMs - fromMs)) / (atMs[next]! - fromMs);
-}
-
-/**
- * The raw samples of one transfer: when each stream's bytes arrived, from the first byte on.
- *
- * TLS holds bytes back until a record is whole, and TCP until a lost packet is repaired. A burst
- * therefore crossed the link over the whole time since its stream's previous one, and is counted
- * evenly over that time. Otherwise warm-up bytes would leak into the measured window.
- */
+/** The raw samples of one transfer: when each stream's bytes arrived, from the first byte on. */
 export class Trace {
   private readonly streams = new Map<number, StreamTrace>();
+  /** Each stream's running total that `takeNew` has handed out. */
+  private readonly taken = new Map<number, number>();
+
+  constructor(private readonly roundTripMs = 0) {}
 
   add(stream: number, atMs: number, bytes: number): void {
-    const trace = this.streams.get(stream) ?? this.open(stream);
-    const total = (trace.total.at(-1) ?? 0) + bytes;
-    if (atMs - trace.burstStartMs < BURST_MS) {
-      trace.atMs.pop();
-      trace.total.pop();
-    } else {
-      trace.burstStartMs = atMs;
-      trace.longestGapMs = Math.max(trace.longestGapMs, atMs - (trace.atMs.at(-1) ?? 0));
-    }
-    trace.atMs.push(atMs);
-    trace.total.push(total);
+    if (!this.streams.has(stream)) this.streams.set(stream, new StreamTrace(this.roundTripMs));
+    this.streams.get(stream)!.add(atMs, bytes);
   }
 
   get totalBytes(): number {
@@ -55,42 +20,38 @@ export class Trace {
   }
 
   bytesBy(whenMs: number): number {
-    return sum([...this.streams.values()].map((trace) => totalBy(trace, whenMs)));
+    return sum([...this.streams.values()].map((trace) => trace.totalBy(whenMs)));
   }
 
   /** The last arrival on one stream, or on any. */
   lastArrivalMs(stream?: number): number {
     const traces = stream === undefined ? [...this.streams.values()] : [this.streams.get(stream)];
-    return Math.max(0, ...traces.map((trace) => trace?.atMs.at(-1) ?? 0));
+    return Math.max(0, ...traces.map((trace) => trace?.last.atMs ?? 0));
   }
 
   /**
-   * The time up to which the count is final: the last arrival on the stream that is furthest
-   * behind. A stream that has been silent for longer than `patienceMs`, and for twice as long as
-   * ever before, is no longer waited for.
+   * The time up to which the count is final on the stream that is furthest behind. A stream that
+   * has been silent for longer than `patienceMs`, and for twice as long as ever before, is no
+   * longer waited for.
    */
   settledMs(nowMs: number, patienceMs: number): number {
     const awaited = [...this.streams.values()]
-      .filter((trace) => nowMs - trace.atMs.at(-1)! < Math.max(patienceMs, 2 * trace.longestGapMs))
-      .map((trace) => trace.atMs.at(-1)!);
+      .filter((trace) => nowMs - trace.last.atMs < Math.max(patienceMs, 2 * trace.longestGapMs))
+      .map((trace) => trace.settledMs);
     return Math.min(this.lastArrivalMs(), ...awaited);
   }
 
   /** The arrivals since the last call, from which another Trace can be built. */
   takeNew(): Arrival[] {
-    return [...this.streams].flatMap(([stream, trace]) => {
-      const first = trace.total.findLastIndex((total) => total <= trace.taken) + 1;
-      return trace.total.slice(first).map((total, offset): Arrival => {
-        const bytes = total - trace.taken;
-        trace.taken = total;
-        return [stream, trace.atMs[first + offset]!, bytes];
+    return [...this.streams].flatMap(([stream, { points, last }]) => {
+      let taken = this.taken.get(stream) ?? 0;
+      this.taken.set(stream, last.total);
+      const first = points.findLastIndex(({ total }) => total <= taken) + 1;
+      return points.slice(first).map(({ atMs, total }): Arrival => {
+        const bytes = total - taken;
+        taken = total;
+        return [stream, atMs, bytes];
       });
     });
-  }
-
-  private open(stream: number): StreamTrace {
-    const trace = { atMs: [], total: [], burstStartMs: -Infinity, longestGapMs: 0, taken: 0 };
-    this.streams.set(stream, trace);
-    return trace;
   }
 }

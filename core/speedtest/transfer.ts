@@ -1,15 +1,16 @@
 import type { Channel, RequestTiming } from './channel';
 import { SpeedTestError } from './failure';
 import { LoadedProbes } from './loadedProbes';
-import { stallLimitMs, WARM_UP_MS } from './plan';
+import { DISTANT_ROUND_TRIP_MS, FAR_ROUND_TRIP_MS, stallLimitMs, WARM_UP_MS } from './plan';
 import type { Direction } from './progress';
 import type { Endpoint } from './request';
-import { Schedule } from './schedule';
+import { isSteady, Schedule, type SchedulePlan } from './schedule';
 import type { Scope } from './scope';
 import { StreamPool, type StreamPlan } from './streams';
 import { ThreadWatch } from './threadWatch';
 import type { Span } from './throughput';
 import type { Trace } from './trace';
+import { streamsNeeded } from './widening';
 
 /** How often a transfer is looked at, and so about how long it overruns its end. */
 const TICK_MS = 20;
@@ -17,10 +18,9 @@ const TICK_MS = 20;
 /** A transfer cut short by the data limit needs this much after the warm-up to give a figure. */
 const MIN_WINDOW_MS = 500;
 
-export interface TransferPlan extends StreamPlan {
+export interface TransferPlan extends StreamPlan, SchedulePlan {
   direction: Direction;
-  roundTripMs: number;
-  durationS: number | null;
+  quickestIdleMs: number;
 }
 
 /** A finished transfer's raw samples. */
@@ -31,6 +31,14 @@ export interface TransferSamples {
   loadedRoundTripsMs: number[];
   deviceFellBehind: boolean;
   cutShort: boolean;
+  /** Whether TCP never settled on a distant path. */
+  tooDistant: boolean;
+}
+
+/** A transfer far from the server that has to start again, on more streams. */
+export interface FalseStart {
+  streams: number;
+  spentBytes: number;
 }
 
 /** A transfer under way. `span` is null during a lead-in of unknown length. */
@@ -56,23 +64,24 @@ export function runTransfer(
   channel: Channel,
   plan: TransferPlan,
   onTick: (state: TransferState) => void,
-): Promise<TransferSamples> {
+): Promise<TransferSamples | FalseStart> {
   const { platform } = endpoint;
   const { trace } = channel;
-  const schedule = new Schedule(trace, plan.roundTripMs, plan.durationS);
+  const { roundTripMs } = plan;
+  const schedule = new Schedule(trace, plan);
   const pool = new StreamPool(channel, plan);
-  const probes = new LoadedProbes(endpoint);
+  const probes = new LoadedProbes(endpoint, plan.quickestIdleMs);
   const thread = new ThreadWatch(platform);
-  const patienceMs = 1000 + 4 * plan.roundTripMs;
+  const patienceMs = 1000 + 4 * roundTripMs;
   let lastChange = { atMs: platform.clock.nowMs(), bytes: 0 };
 
   const heldBack = (): boolean =>
-    wereHeldBack(pool.timings, Math.max(plan.roundTripMs, ...probes.samplesMs));
+    wereHeldBack(pool.timings, Math.max(roundTripMs, ...probes.samplesMs));
 
   function checkFlow(): void {
     const [atMs, bytes] = [platform.clock.nowMs(), trace.totalBytes];
     if (bytes > lastChange.bytes) lastChange = { atMs, bytes };
-    if (atMs - lastChange.atMs < stallLimitMs(plan.roundTripMs)) return;
+    if (atMs - lastChange.atMs < stallLimitMs(roundTripMs)) return;
     // The server has just answered on the timeline, so an upload it never saw is stuck on the way.
     const neverArrived = plan.direction === 'upload' && channel.peakStreams === 0;
     throw new SpeedTestError(neverArrived || heldBack() ? 'buffered' : 'stalled');
@@ -92,6 +101,8 @@ export function runTransfer(
       trace,
       span,
       cutShort,
+      tooDistant:
+        roundTripMs > DISTANT_ROUND_TRIP_MS && channel.peakStreams > 1 && !isSteady(trace, span),
       peakStreams: channel.peakStreams,
       loadedRoundTripsMs: probes.samplesMs,
       deviceFellBehind: threadMattered && thread.fellBehind,
@@ -99,8 +110,8 @@ export function runTransfer(
   }
 
   return parent.run(async (scope) => {
+    pool.widen(scope, plan.streams);
     for (;;) {
-      pool.fill(scope);
       await scope.sleep(TICK_MS);
       thread.tick(TICK_MS);
       checkFlow();
@@ -110,9 +121,15 @@ export function runTransfer(
       const complete = schedule.advance(Math.min(settledMs, pool.exhaustedAtMs ?? Infinity));
       if (complete) return finish(complete, false);
       if (pool.exhaustedAtMs !== null) return finish(spanCutAt(pool.exhaustedAtMs), true);
-      const { span } = schedule;
-      if (span && nowMs >= span.startMs + WARM_UP_MS) probes.poll(scope, trace.totalBytes);
-      onTick({ trace, nowMs, settledMs, span });
+      if (schedule.isPastRamp(nowMs)) probes.poll(scope, nowMs, trace.totalBytes);
+      const needed = streamsNeeded({ trace, nowMs, roundTripMs, spareRoom: probes.showSpareRoom });
+      const streams = Math.min(needed, plan.maxStreams);
+      if (streams > pool.started) {
+        if (roundTripMs > FAR_ROUND_TRIP_MS) return { streams, spentBytes: trace.totalBytes };
+        pool.widen(scope, streams);
+        schedule.noteJoin(nowMs);
+      }
+      onTick({ trace, nowMs, settledMs, span: schedule.span });
     }
   });
 }

@@ -1,5 +1,6 @@
 import type { Channel, RequestTiming } from './channel';
 import { SpeedTestError } from './failure';
+import { randomPayload } from './payload';
 import { CONNECT_TIMEOUT_MS } from './plan';
 import type { UploadBody } from './platform';
 import { SPEEDTEST_PATHS, timelineReportSchema, uploadReplySchema } from './protocol';
@@ -20,15 +21,24 @@ import { Trace } from './trace';
  * bytes that are still in its own socket buffers.
  */
 export class UploadChannel implements Channel {
-  readonly trace = new Trace();
+  readonly trace: Trace;
   nowMs: number | null = null;
   peakStreams = 0;
   private readonly test = randomToken();
+  private payload: UploadBody = new Uint8Array();
 
   constructor(
     private readonly endpoint: Endpoint,
-    private readonly payload: UploadBody,
-  ) {}
+    roundTripMs: number,
+  ) {
+    this.trace = new Trace(roundTripMs);
+  }
+
+  /** Makes the one file that every request sends all or part of. */
+  makePayload(length: number): void {
+    const bytes = randomPayload(length);
+    this.payload = this.endpoint.platform.toUploadBody?.(bytes) ?? bytes;
+  }
 
   /** Follows the timeline for as long as the scope lasts. Resolves at its first line. */
   async follow(scope: Scope): Promise<void> {

@@ -15,7 +15,12 @@ export class SharedLink {
   constructor(
     private readonly clock: Clock,
     private readonly mbps: () => number,
+    private readonly flowMbps: () => number,
   ) {}
+
+  get full(): boolean {
+    return this.flows.size > 0 && this.flows.size * this.flowMbps() >= this.mbps();
+  }
 
   /** Carries bytes until all are across or the signal aborts. */
   carry(bytes: number, signal: AbortSignal, onBytes: Flow['onBytes']) {
@@ -35,7 +40,8 @@ export class SharedLink {
   private schedule() {
     const fromMs = this.clock.nowMs();
     this.cancelStep = this.clock.after(STEP_MS, () => {
-      let room = (this.clock.nowMs() - fromMs) * this.mbps() * 125;
+      const mbps = Math.min(this.mbps(), this.flows.size * this.flowMbps());
+      let room = (this.clock.nowMs() - fromMs) * mbps * 125;
       this.schedule();
       const flows = [...this.flows].sort((a, b) => a.remaining - b.remaining);
       flows.forEach((flow, index) => {

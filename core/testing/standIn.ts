@@ -27,6 +27,8 @@ export interface StandInSettings {
   clock: Clock;
   downloadMbps: number;
   uploadMbps: number;
+  /** The most that one connection gets. */
+  streamMbps: number;
   roundTripMs: number;
   /** False makes every new request fail as a network error. */
   reachable: boolean;
@@ -39,11 +41,15 @@ const DEFAULTS: StandInSettings = {
   clock: systemClock,
   downloadMbps: 50,
   uploadMbps: 10,
+  streamMbps: Infinity,
   roundTripMs: 40,
   reachable: true,
   otherServers: [],
   middlebox: (_request, forward) => forward(),
 };
+
+/** What a probe waits behind a full link. */
+const QUEUE_MS = 20;
 
 const PAYLOAD = randomPayload(1024 * 1024);
 
@@ -59,8 +65,9 @@ export class StandIn {
 
   constructor(settings: Partial<StandInSettings> = {}) {
     this.settings = { ...DEFAULTS, ...settings };
-    this.down = new SharedLink(this.settings.clock, () => this.settings.downloadMbps);
-    this.up = new SharedLink(this.settings.clock, () => this.settings.uploadMbps);
+    const streamMbps = () => this.settings.streamMbps;
+    this.down = new SharedLink(this.settings.clock, () => this.settings.downloadMbps, streamMbps);
+    this.up = new SharedLink(this.settings.clock, () => this.settings.uploadMbps, streamMbps);
   }
 
   get platform(): EnginePlatform {
@@ -119,7 +126,7 @@ export class StandIn {
         return jsonReply(200, [own, ...this.settings.otherServers]);
       }
       case SPEEDTEST_PATHS.ping:
-        return { status: 204 };
+        return this.ping(request);
       case SPEEDTEST_PATHS.download:
         return checked(downloadQuerySchema, ({ bytes }) => this.download(request, bytes));
       case SPEEDTEST_PATHS.timeline:
@@ -129,6 +136,11 @@ export class StandIn {
       default:
         return jsonReply(404, { message: 'Not found' });
     }
+  }
+
+  private async ping(request: StandInRequest): Promise<Reply> {
+    if (this.down.full || this.up.full) await this.delay(request, QUEUE_MS);
+    return { status: 204 };
   }
 
   private streamed(

@@ -1,32 +1,43 @@
-import { subscribe } from 'node:diagnostics_channel';
+import http from 'node:http';
+import https from 'node:https';
 import { performance } from 'node:perf_hooks';
+import { ReadableStream } from 'node:stream/web';
 import { systemClock } from '@gaugelark/core/clock';
-import type { EnginePlatform } from '@gaugelark/core/speedtest/platform';
+import type { EnginePlatform, FetchInit, FetchResponse } from '@gaugelark/core/speedtest/platform';
 
-interface RequestEvent {
-  request: { origin: string; path: string };
-}
+/** The default agents close a connection after 5 s of rest, which a distant test outlasts. */
+const agents = {
+  http: new http.Agent({ keepAlive: true }),
+  https: new https.Agent({ keepAlive: true }),
+};
 
-/** When each URL passed a point in Node's HTTP client, below the milliseconds that `fetch` adds. */
-function timesOn(channel: string): Map<string, number> {
-  const timesMs = new Map<string, number>();
-  subscribe(channel, (event) => {
-    const { origin, path } = (event as RequestEvent).request;
-    timesMs.set(`${origin}${path}`, performance.now());
+const roundTripsMs = new Map<string, number>();
+
+/** Node's own `fetch` copies every request body, which costs an upload hundreds of megabytes. */
+function send(url: string, { method, headers, body, signal }: FetchInit): Promise<FetchResponse> {
+  const [client, agent] = url.startsWith('https:') ? [https, agents.https] : [http, agents.http];
+  return new Promise((resolve, reject) => {
+    const request = client.request(url, { method, headers, signal, agent });
+    let sentAtMs = performance.now();
+    request.on('socket', () => (sentAtMs = performance.now()));
+    request.on('error', reject);
+    request.on('response', (response) => {
+      roundTripsMs.set(url, performance.now() - sentAtMs);
+      resolve({
+        status: response.statusCode!,
+        type: 'basic',
+        headers: { get: (name) => response.headers[name]?.toString() ?? null },
+        body: ReadableStream.from(response) as FetchResponse['body'],
+      });
+    });
+    request.end(body);
   });
-  return timesMs;
 }
-
-const sentAtMs = timesOn('undici:client:sendHeaders');
-const answeredAtMs = timesOn('undici:request:headers');
 
 export const nodePlatform: EnginePlatform = {
-  fetch: (url, init) => fetch(url, init),
+  fetch: send,
   clock: systemClock,
   connectionLimit: Infinity,
-  roundTripMsOf(url) {
-    const [sent, answered] = [sentAtMs.get(url), answeredAtMs.get(url)];
-    return sent === undefined || answered === undefined ? null : answered - sent;
-  },
+  roundTripMsOf: (url) => roundTripsMs.get(url) ?? null,
   threadBusyMs: () => performance.eventLoopUtilization().active,
 };

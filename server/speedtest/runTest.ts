@@ -66,7 +66,6 @@ export async function runTest(flags: TestFlags): Promise<void> {
     })
     .finally(() => showLine(''));
 
-  // Node's fetch reopens the connections of aborted requests, which would hold the exit up.
   const output = flags.json ? JSON.stringify(result) : resultText(result);
-  process.stdout.write(`${output}\n`, () => process.exit(0));
+  process.stdout.write(`${output}\n`);
 }

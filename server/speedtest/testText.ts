@@ -16,7 +16,11 @@ const PHASE_NAMES = {
   upload: 'Upload',
 };
 
-const LIMIT_NOTES = { device: 'limited by this device', dataLimit: 'cut short by the data limit' };
+const LIMIT_NOTES = {
+  device: 'limited by this device',
+  dataLimit: 'cut short by the data limit',
+  distance: 'approximate, since the server is so far away',
+};
 
 const UNTRUSTED_CERTIFICATE = /UNABLE_TO_(VERIFY|GET_ISSUER)|SELF_SIGNED/;
 

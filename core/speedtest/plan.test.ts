@@ -1,0 +1,47 @@
+import { describe, expect, it } from 'vitest';
+import { StandIn, type StandInSettings } from '../testing/standIn';
+import { VirtualClock } from '../testing/virtualClock';
+import { runSpeedTest } from './engine';
+import type { TestOptions } from './options';
+
+async function measure(link: Partial<StandInSettings>, options: Partial<TestOptions> = {}) {
+  const clock = new VirtualClock();
+  const { platform, settings, open } = new StandIn({ clock, ...link });
+  const result = await clock.run(runSpeedTest({ platform, homeUrl: 'https://home.test', options }));
+  expect(Math.abs(result.downloadMbps / settings.downloadMbps - 1)).toBeLessThan(0.02);
+  expect(Math.abs(result.uploadMbps / settings.uploadMbps - 1)).toBeLessThan(0.02);
+  expect(result.latencyMs).toBe(settings.roundTripMs);
+  expect(open.size).toBe(0);
+  return result;
+}
+
+describe('the automatic plan', () => {
+  it.each([
+    ['slow', { downloadMbps: 0.4, uploadMbps: 0.2, roundTripMs: 300 }, [1, 1]],
+    ['ordinary', { downloadMbps: 50, uploadMbps: 4 }, [2, 1]],
+    ['very fast', { downloadMbps: 300, uploadMbps: 50, roundTripMs: 20 }, [5, 2]],
+    ['far', { downloadMbps: 40, uploadMbps: 40, roundTripMs: 200 }, [2, 2]],
+    ['distant', { downloadMbps: 50, uploadMbps: 10, roundTripMs: 600 }, [5, 1]],
+    ['per-stream limited', { downloadMbps: 30, uploadMbps: 20, streamMbps: 4 }, [8, 8]],
+  ])('reads a steady %s link right in 5 s a direction', async (_name, link, streams) => {
+    const { download, upload } = await measure(link);
+    expect([download.streams, upload.streams]).toEqual(streams);
+    expect([download.durationMs, upload.durationMs]).toEqual([5000, 5000]);
+    expect([download.limitedBy, upload.limitedBy]).toEqual([null, null]);
+  });
+
+  it('counts the data of a false start', async () => {
+    const link = { downloadMbps: 50, uploadMbps: 10, roundTripMs: 600 };
+    const [automatic, fixed] = [await measure(link), await measure(link, { streams: 5 })];
+    expect(automatic.bytesUsed).toBeGreaterThan(fixed.bytesUsed + 1_000_000);
+  });
+});
+
+it("obeys the user's duration and streams", async () => {
+  const result = await measure(
+    { downloadMbps: 0.4, uploadMbps: 0.2 },
+    { durationS: 7, streams: 3 },
+  );
+  expect(result.download).toMatchObject({ durationMs: 7000, streams: 3 });
+  expect(result.upload).toMatchObject({ durationMs: 7000, streams: 3 });
+});

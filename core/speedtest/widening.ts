@@ -1,0 +1,44 @@
+import { toMbps } from './formulas';
+import { AUTO_STREAMS, FAR_ROUND_TRIP_MS } from './plan';
+import { TLS_RECORD_BYTES } from './streamTrace';
+import { bytesInFlight } from './throughput';
+import type { Trace } from './trace';
+
+/**
+ * Below these rates one stream is best: two overflow a slow link's queue, and one file lasts. Far
+ * from the server a second one costs a second ramp, so it takes more.
+ */
+const FAST_ABOVE_MBPS = { near: 6, far: 12 };
+
+/** A slower link that shows no queue more likely keeps flows apart than has room. */
+const HELD_BACK_ABOVE_MBPS = 0.5;
+
+/** Above this rate two streams spend a noticeable share of their time between files. */
+const VERY_FAST_ABOVE_MBPS = 100;
+
+/** With more under way than this, one loss outlasts two of Linux's default send buffers. */
+const VERY_FAST_ABOVE_BYTES = 2_000_000;
+
+/** Far from the server the ramp shows the rate. Later bursts are repairs, and no reason to restart. */
+const FAR_RAMP_ROUND_TRIPS = 12;
+
+export interface LinkSigns {
+  trace: Trace;
+  nowMs: number;
+  roundTripMs: number;
+  /** Whether probes find no queue although the streams run freely. */
+  spareRoom: boolean;
+}
+
+/** How many streams an automatic transfer needs at least, by what it has seen so far. */
+export function streamsNeeded({ trace, nowMs, roundTripMs, spareRoom }: LinkSigns): number {
+  // The first TLS record shows no rate, since the clock starts when it is whole.
+  const mbps = toMbps(trace.totalBytes - TLS_RECORD_BYTES, Math.max(nowMs, roundTripMs));
+  if (spareRoom && mbps > HELD_BACK_ABOVE_MBPS) return AUTO_STREAMS.heldBack;
+  const far = roundTripMs > FAR_ROUND_TRIP_MS;
+  if (far && nowMs > FAR_RAMP_ROUND_TRIPS * roundTripMs) return 1;
+  if (mbps > VERY_FAST_ABOVE_MBPS || bytesInFlight(trace, roundTripMs) > VERY_FAST_ABOVE_BYTES) {
+    return AUTO_STREAMS.veryFast;
+  }
+  return mbps > FAST_ABOVE_MBPS[far ? 'far' : 'near'] ? AUTO_STREAMS.fast : 1;
+}
