@@ -31,6 +31,7 @@ const PERMISSIONS = [
   'FOREGROUND_SERVICE_LOCATION',
   'POST_NOTIFICATIONS',
   'WAKE_LOCK',
+  'VIBRATE',
   // expo-task-manager schedules persisted jobs, and crashes without it.
   'RECEIVE_BOOT_COMPLETED',
 ];
@@ -44,7 +45,6 @@ const BLOCKED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
-  'VIBRATE',
 ];
 
 const qualified = (name: string): string => `android.permission.${name}`;

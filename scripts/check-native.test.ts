@@ -53,6 +53,7 @@ describe('the generated native projects', () => {
       'POST_NOTIFICATIONS',
       'READ_PHONE_STATE',
       'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
       'WAKE_LOCK',
     ]);
   });
@@ -65,7 +66,6 @@ describe('the generated native projects', () => {
       'SYSTEM_ALERT_WINDOW',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
-      'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
   });

@@ -7,6 +7,7 @@ import { openDocument } from '@gaugelark/core/storage/document';
 import { createTaskQueue } from '@gaugelark/core/storage/keyValueStore';
 import type { Owner } from '@gaugelark/core/storage/layout';
 import { hasServicesEnabledAsync } from 'expo-location';
+import { buzz } from '@/services/alarm';
 import { keyValueStore } from '@/services/keyValueStore';
 import { requestLocationPermission } from '@/services/location';
 import { requestRfPermissions } from '@/services/radio';
@@ -33,6 +34,11 @@ let drive: { recorder: DriveRecorder; tracker: DriveTracker; close(): Promise<vo
 /** A double tap, or a tap during recovery, must not open two drives. */
 const inTurn = createTaskQueue();
 
+/** Recording has halted, or is not being saved, without the user having asked for it. */
+function isInTrouble(status: DriveStatus | null): boolean {
+  return status !== null && (status.pausedBy === 'heat' || status.storeFailure !== null);
+}
+
 function open(
   records: SessionRecords & { owner: Owner | null },
   sequence: TestSequence,
@@ -41,6 +47,7 @@ function open(
   const { session, owner } = records;
   const tracker = new DriveTracker();
   const onChange = (status: DriveStatus): void => {
+    if (isInTrouble(status) && !isInTrouble(useDrive.getState().status)) buzz();
     if (recorder.finished) void close(session.id);
     else useDrive.setState({ status });
   };

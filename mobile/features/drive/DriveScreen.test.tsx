@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import { installFakeProbe } from '@/modules/device-probe/testing/fakeProbe';
 import { stopAllRecording } from '@/repositories/drives';
 import { beginSession, listSessions, readSession } from '@/repositories/sessions';
@@ -116,6 +116,7 @@ it('warns while the store fails, and no longer once it works', async () => {
   setItem.mockImplementation(() => Promise.reject(new Error('disk full')));
   await pass(4000);
   expect(screen.getByText('Records are not being saved')).toBeTruthy();
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
   setItem.mockImplementation(working);
   await pass(4000);
   expect(screen.queryByText('Records are not being saved')).toBeNull();
@@ -139,8 +140,10 @@ it('ends location updates that outlived their recording', async () => {
 if (onAndroid) {
   it('pauses with a warning when the battery is hot', async () => {
     await startDriving();
+    expect(Vibration.vibrate).not.toHaveBeenCalled();
     probe.batteryTenthsC = 451;
-    await pass(2000);
+    await pass(5000);
+    expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
     expect(screen.getByText(/the battery is above 45 °C/)).toBeTruthy();
     expect(screen.getByText('Paused')).toBeTruthy();
   });

@@ -64,7 +64,10 @@ export default {
     browser: 'The screen stays on, because a browser records only while this tab is in view.',
     failed: 'The screen stays on, because the system refused to record in the background.',
   },
-  notification: { title: 'Drive test in progress', body: 'Gaugelark is recording your route.' },
+  notification: {
+    title: 'Drive test in progress',
+    body: 'If the phone buzzes three times, open Gaugelark: recording needs you.',
+  },
   banner: {
     running: 'A drive test is recording.',
     paused: 'A drive test is paused.',
