@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 
-const LIMITS = ['device', 'dataLimit'] as const;
+const LIMITS = ['device', 'dataLimit', 'distance'] as const;
 
 interface Caveat {
   limit: (typeof LIMITS)[number];

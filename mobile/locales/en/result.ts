@@ -34,6 +34,12 @@ export default {
       upload: 'The upload ended early, so its figure is less certain.',
       both: 'Both transfers ended early, so their figures are less certain.',
     },
+    distance: {
+      title: 'The server is very far away',
+      download: 'The download never settled, so its figure is approximate. Try a nearer server.',
+      upload: 'The upload never settled, so its figure is approximate. Try a nearer server.',
+      both: 'Neither transfer settled, so their figures are approximate. Try a nearer server.',
+    },
   },
   quality: {
     title: 'In everyday use',
@@ -87,6 +93,7 @@ export default {
     sameDevice: 'The server was on the same device, so this is not a network’s speed.',
     device: 'Limited by the device; the network may be faster.',
     dataLimit: 'Cut short by a data limit.',
+    distance: 'Approximate, since the server is very far away.',
   },
   remove: {
     action: 'Delete',
