@@ -2,6 +2,7 @@ import type { Owner } from '@gaugelark/core/storage/layout';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useSegments } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { useBatteryWatch } from '@/features/device/useBatteryWatch';
 import { useRecovery } from '@/features/drive/queries';
 import { useSyncWorker } from '@/features/sync/useSyncWorker';
 import { isSameOwner, useIdentity, useIdentityState, useOwner } from '@/stores/identity';
@@ -42,6 +43,7 @@ function useSignInAfterExpiry(): void {
 export function AppEffects(): null {
   useRecovery();
   useSyncWorker();
+  useBatteryWatch();
   useForgetOnOwnerChange();
   useSignInAfterExpiry();
   return null;
