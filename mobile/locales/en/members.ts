@@ -14,7 +14,7 @@ export default {
   remove: {
     action: 'Remove {{email}}',
     title: 'Remove this member?',
-    message: '{{email}} is signed out everywhere. Their records stay on their device.',
+    message: '{{email}} is signed out everywhere. What they have uploaded stays.',
     self: 'You are signed out everywhere, and only another manager can add you back.',
     confirm: 'Remove',
   },

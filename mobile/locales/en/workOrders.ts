@@ -28,7 +28,7 @@ export default {
     completed: {
       action: 'Complete',
       title: 'Complete this work order?',
-      message: 'It cannot be reopened. Its measurements stay on this device.',
+      message: 'It cannot be reopened. Measurements that are still waiting are sent as usual.',
       keep: 'Not yet',
     },
     cancelled: {
