@@ -1,5 +1,6 @@
 import { SpeedTestError } from '../speedtest/failure';
 import { latencyFigures } from '../speedtest/formulas';
+import { PROBE_LANES } from '../speedtest/plan';
 import type { EnginePlatform } from '../speedtest/platform';
 import { openConnections, sampleRoundTrips } from '../speedtest/probes';
 import type { SpeedServer } from '../speedtest/protocol';
@@ -7,9 +8,6 @@ import { runScoped, type Scope } from '../speedtest/scope';
 import { fetchServerList, quickestServer } from '../speedtest/servers';
 import { tidy } from '../speedtest/summary';
 import { measured, unmeasured, type StepFigures } from './stepFigures';
-
-/** The probes leave on two connections, half a round trip apart. */
-const PROBE_CONNECTIONS = 2;
 
 const GATEWAY_ERRORS = [502, 504];
 const BUSY_STATUS = 503;
@@ -43,7 +41,7 @@ async function ping(request: PingRequest, scope: Scope): Promise<StepFigures> {
     return knownServers;
   });
   const { url } = await quickestServer(platform, scope, servers);
-  await openConnections({ platform, url }, scope, PROBE_CONNECTIONS);
+  await openConnections({ platform, url }, scope, PROBE_LANES);
   const { latencyMs, lossPct } = latencyFigures(await sampleRoundTrips({ platform, url }, scope));
   if (latencyMs === null) return unmeasured('unreachable');
   return measured({ latencyMs: tidy(latencyMs), lossPct });

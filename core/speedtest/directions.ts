@@ -1,3 +1,4 @@
+import type { Channel } from './channel';
 import { DownloadChannel } from './download';
 import { failedWith, SpeedTestError } from './failure';
 import type { TestOptions } from './options';
@@ -7,6 +8,7 @@ import {
   AUTO_STREAMS,
   FAR_ROUND_TRIP_MS,
   LEAST_UPLOAD_BYTES,
+  PROBE_LANES,
   RENEW_ABOVE_ROUND_TRIP_MS,
 } from './plan';
 import type { EnginePlatform } from './platform';
@@ -17,7 +19,6 @@ import type { Endpoint } from './request';
 import type { Scope } from './scope';
 import { runTransfer, type TransferSamples } from './transfer';
 import { UploadChannel } from './upload';
-import type { Channel } from './channel';
 
 /** Connections kept free of transfers: one for probes, and in an upload one for the timeline. */
 const RESERVED_CONNECTIONS = { download: 1, upload: 2 };
@@ -45,13 +46,13 @@ function streamsFor(
   return Math.max(1, Math.min(options.streams ?? automatic, room));
 }
 
-/** The connections to open ahead of a transfer: its likely streams', and one for probes. */
+/** The connections to open ahead of a transfer: its streams' and the probes'. */
 export function connectionsFor(context: TestContext, direction: Direction, streams = 1): number {
-  return streamsFor(context, direction, Math.max(streams, AUTO_STREAMS.fast)) + 1;
+  return Math.max(PROBE_LANES, streamsFor(context, direction, streams) + 1);
 }
 
 /** A server that has answered before and now does not has been lost, not missed. */
-function reopen(endpoint: Endpoint, scope: Scope, count: number): Promise<void> {
+function reopen(endpoint: Endpoint, scope: Scope, count: number): Promise<number> {
   return openConnections(endpoint, scope, count).catch((error: unknown) => {
     throw failedWith(error, 'unreachable') ? new SpeedTestError('dropped', error) : error;
   });
@@ -157,13 +158,13 @@ export function runUpload(
       const channel = new UploadChannel(endpoint, roundTripMs);
       // Ending a transfer closed its streams' connections. The timeline asks first, so that it
       // takes the old one that is left, and the payload is made while new ones open.
-      const opened = [
+      const opened = Promise.all([
         channel.follow(own),
         reopen(endpoint, own, connectionsFor(path, 'upload', streams)),
-      ];
+      ]);
       channel.makePayload(requestBytes);
-      await Promise.all(opened);
-      await drain(endpoint, own, roundTripMs);
+      const [, latestMs] = await opened;
+      await drain(endpoint, own, roundTripMs, latestMs);
       return { channel, openedAtMs };
     },
   });

@@ -48,7 +48,7 @@ async function measureAnywhere(
 ): Promise<Omit<Measurement, 'elapsedMs'>> {
   const { platform, homeUrl } = request;
   // At home, the request for the list opens one of them.
-  const open = (url: string): Promise<void> => {
+  const open = (url: string): Promise<unknown> => {
     const count = connectionsFor(context, 'download') - (url === homeUrl ? 1 : 0);
     return openConnections({ platform, url }, scope, count);
   };

@@ -6,6 +6,9 @@ export const WARM_UP_MS = 1000;
 
 export const PROBE_COUNT = 10;
 
+/** The probes that are under way at once, each on a connection of its own. */
+export const PROBE_LANES = 3;
+
 /** A probe with no reply in this time counts as lost. */
 export const PROBE_TIMEOUT_MS = 2000;
 

@@ -1,5 +1,5 @@
 import { failedWith, SpeedTestError } from './failure';
-import { CONNECT_TIMEOUT_MS, PROBE_COUNT, PROBE_TIMEOUT_MS } from './plan';
+import { CONNECT_TIMEOUT_MS, PROBE_COUNT, PROBE_LANES, PROBE_TIMEOUT_MS } from './plan';
 import { SPEEDTEST_PATHS } from './protocol';
 import { readChunks, request, type Endpoint } from './request';
 import type { Scope } from './scope';
@@ -41,8 +41,8 @@ export function preciseRoundTripMs({ platform }: Endpoint, { url, roundTripMs }:
   return platform.roundTripMsOf?.(url) ?? roundTripMs;
 }
 
-/** Opens connections ahead of need, so that no handshake is ever timed. */
-export function openConnections(endpoint: Endpoint, parent: Scope, count: number): Promise<void> {
+/** Opens connections ahead of need, so that no handshake is ever timed. Gives a round trip on one. */
+export function openConnections(endpoint: Endpoint, parent: Scope, count: number): Promise<number> {
   return parent.run(async (scope) => {
     const probes = Array.from({ length: count }, () => probe(endpoint, scope, CONNECT_TIMEOUT_MS));
     const first = await firstSuccess(probes);
@@ -50,6 +50,7 @@ export function openConnections(endpoint: Endpoint, parent: Scope, count: number
       Promise.allSettled(probes),
       scope.sleep(STRAGGLER_WAIT_MS + first.roundTripMs),
     ]);
+    return preciseRoundTripMs(endpoint, first);
   });
 }
 
@@ -80,7 +81,7 @@ export function firstSuccess<T>(attempts: Promise<T>[]): Promise<T> {
 
 /**
  * Takes the idle round trips, in the order sent; null is a probe with no reply in time. After the
- * first they leave half a round trip apart, which halves the phase while none queues behind another.
+ * first they leave evenly over each round trip, which shortens the phase while none queues behind another.
  */
 export async function sampleRoundTrips(
   endpoint: Endpoint,
@@ -99,17 +100,26 @@ export async function sampleRoundTrips(
     while (probes.length < PROBE_COUNT) await send();
   };
   const first = await send();
-  await Promise.all([keepSending(0), keepSending((first?.roundTripMs ?? 0) / 2)]);
+  const spacingMs = (first?.roundTripMs ?? 0) / PROBE_LANES;
+  await Promise.all(
+    Array.from({ length: PROBE_LANES }, (_, lane) => keepSending(lane * spacingMs)),
+  );
   const answers = await Promise.all(probes);
   return answers.map((answer) => answer && preciseRoundTripMs(endpoint, answer));
 }
 
 /** Probes until the round trip is back to idle, or it is clear that the link has changed. */
-export async function drain(endpoint: Endpoint, scope: Scope, idleMs: number): Promise<void> {
+export async function drain(
+  endpoint: Endpoint,
+  scope: Scope,
+  idleMs: number,
+  latestMs: number,
+): Promise<void> {
   const { clock } = endpoint.platform;
   const deadlineMs = clock.nowMs() + DRAIN_LIMIT_MS;
-  while (clock.nowMs() < deadlineMs) {
+  while (latestMs >= idleMs * 1.5 + 20 && clock.nowMs() < deadlineMs) {
     const answer = await probe(endpoint, scope, PROBE_TIMEOUT_MS).catch(unanswered);
-    if (answer === null || answer.roundTripMs < idleMs * 1.5 + 20) return;
+    if (answer === null) return;
+    latestMs = answer.roundTripMs;
   }
 }

@@ -3,13 +3,18 @@ import { expect, it } from 'vitest';
 import { tempFolder } from '../testing/folders';
 import { rawConnection } from '../testing/rawClient';
 import { startTestServer } from '../testing/testServer';
-import { TIMEOUTS } from './listener';
+import { createListener, TIMEOUTS } from './listener';
 
 const PING = 'GET /speedtest/ping HTTP/1.1\r\nHost: localhost\r\n';
 const quickHeaders = { ...TIMEOUTS, headersMs: 200 };
 
 it('leaves room for a 60 s transfer', () => {
   expect(Math.min(TIMEOUTS.requestMs, TIMEOUTS.idleMs)).toBeGreaterThan(60_000);
+});
+
+it("keeps a TLS client's unused connection for less than a download, and a proxy's for long", () => {
+  expect(createListener({}, TIMEOUTS).server.keepAliveTimeout).toBeLessThan(4000);
+  expect(createListener(null, TIMEOUTS).server.keepAliveTimeout).toBeGreaterThan(60_000);
 });
 
 it('ends a connection whose headers never finish', async () => {

@@ -21,6 +21,12 @@ export const TIMEOUTS: Timeouts = {
   idleMs: 65_000,
 };
 
+/**
+ * How long a TLS client's unused connection stays open. It is shorter than a test's download, so
+ * that the upload gets new connections: one that turns 10 s old is paused by BBR.
+ */
+const TLS_KEEP_ALIVE_MS = 3000;
+
 export interface Listener {
   server: http.Server;
   dropConnections(): void;
@@ -39,6 +45,7 @@ function createServer(credentials: SecureContextOptions | null, timeouts: Timeou
   return https.createServer({
     ...options,
     ...credentials,
+    keepAliveTimeout: TLS_KEEP_ALIVE_MS,
     handshakeTimeout: timeouts.headersMs,
     ALPNProtocols: ['http/1.1'],
   });

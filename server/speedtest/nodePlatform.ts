@@ -19,7 +19,11 @@ function send(url: string, { method, headers, body, signal }: FetchInit): Promis
   return new Promise((resolve, reject) => {
     const request = client.request(url, { method, headers, signal, agent });
     let sentAtMs = performance.now();
-    request.on('socket', () => (sentAtMs = performance.now()));
+    request.on('socket', (socket) => {
+      const stamp = (): number => (sentAtMs = performance.now());
+      stamp();
+      if (!request.reusedSocket) socket.once('connect', stamp).once('secureConnect', stamp);
+    });
     request.on('error', reject);
     request.on('response', (response) => {
       roundTripsMs.set(url, performance.now() - sentAtMs);
