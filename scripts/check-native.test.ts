@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { X509Certificate } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -70,6 +70,18 @@ describe('the generated native projects', () => {
     ]);
   });
 
+  test('no linked library merges in another', () => {
+    const manifests = ['resolve', 'react-native-config']
+      .map((command) => runExpo('autolinking', [command, '-p', 'android']).stdout)
+      .flatMap((linked) => [...linked.matchAll(/"sourceDir":"([^"]+)"/g)])
+      .map(([, source]) => join(source, 'src/main/AndroidManifest.xml'))
+      .filter(existsSync)
+      .map((file) => readFileSync(file, 'utf8'));
+    const asked = manifests.join().match(/(?<=<uses-permission[^>]*name="[^"]*\.)\w+(?=")/g);
+    expect(asked).toContain('CAMERA');
+    expect([...permissions(), ...permissions('remove')]).toEqual(expect.arrayContaining(asked!));
+  });
+
   test('Android has backups off, its own network rules and room for long drives', () => {
     expect(android.manifest.manifest.application[0].$).toMatchObject({
       'android:allowBackup': 'false',
@@ -92,6 +104,11 @@ describe('the generated native projects', () => {
       'NSLocationWhenInUseUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  test('iOS keeps stored records out of iCloud', () => {
+    // AsyncStorage excludes its folder unless this key says otherwise.
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).not.toBe(false);
   });
 
   test('iOS records in the background, uses scenes and keeps transport security on', () => {
