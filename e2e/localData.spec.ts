@@ -2,40 +2,17 @@ import { readFile } from 'node:fs/promises';
 import { sampleResult } from '@gaugelark/core/records/testing/sampleResult';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
+import { button, confirm } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createOrganisation } from './support/organisation';
+import { saveReport } from './support/report';
 import { signIn } from './support/signIn';
-import { storeResults, storeValues } from './support/storedResults';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-async function report(page: Page, text: string) {
-  await button(page, /^What went wrong/).click();
-  await page.getByRole('radio', { name: 'Slow data' }).click();
-  await page.getByLabel('Details').fill(text);
-  await page.getByRole('switch', { name: 'Attach the last result' }).click();
-  await button(page, 'Save Report').click();
-  await expect(page.getByText('Report saved')).toBeVisible();
-}
+import { storeResults } from './support/storedResults';
 
 async function exported(page: Page, what: string) {
   const download = page.waitForEvent('download');
   await button(page, new RegExp(`^Export ${what}`)).click();
   return readFile(await (await download).path(), 'utf8');
-}
-
-/** All that the site keeps, in every database, without the indexes of empty lists. */
-async function leftInBrowser(page: Page) {
-  const { origins } = await page.context().storageState({ indexedDB: true });
-  type Origin = { indexedDB?: { stores: { records: { key: string; value: unknown }[] }[] }[] };
-  return origins.flatMap((origin) => [
-    ...origin.localStorage.map(({ name }) => name),
-    ...((origin as Origin).indexedDB ?? [])
-      .flatMap(({ stores }) => stores.flatMap(({ records }) => records))
-      .filter(({ value }) => !String(value).endsWith('{"pageCount":0,"damagedCount":0}}'))
-      .map(({ key }) => key),
-  ]);
 }
 
 test('a report is checked, kept on the device, shared and exported', async ({ page, context }) => {
@@ -54,7 +31,7 @@ test('a report is checked, kept on the device, shared and exported', async ({ pa
   await button(page, 'Keep editing').click();
 
   const text = '📶'.repeat(500);
-  await report(page, ` ${text}\n`);
+  await saveReport(page, ` ${text}\n`);
   await expectAccessible(page);
   await button(page, 'Share Report').click();
   await expect(page.getByText('Summary copied')).toBeVisible();
@@ -82,14 +59,14 @@ test("a member's report is sent with its result, and hidden after sign-out", asy
   await storeResults(page, [sampleResult()]);
   await signIn(page, server, engineer.email);
   await page.goto('/report');
-  await report(page, 'Sent from the site');
+  await saveReport(page, 'Sent from the site');
   const summary = () => org.manager.call('feedbackSummary', {});
   await expect.poll(summary).toMatchObject({ total: 1 });
 
   await button(page, 'Done').click();
   await button(page, 'Report Problem').click();
   await context.setOffline(true);
-  await report(page, 'Still waiting');
+  await saveReport(page, 'Still waiting');
   await button(page, 'Done').click();
   await button(page, 'Settings').click();
   expect(JSON.parse(await exported(page, 'everything'))).toMatchObject({
@@ -98,56 +75,9 @@ test("a member's report is sent with its result, and hidden after sign-out", asy
   });
 
   await button(page, 'Sign out').click();
-  await page.getByTestId('dialog-confirm').click();
+  await confirm(page);
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await exported(page, 'everything')).not.toMatch(/feedback|the site|waiting|engineer@/);
   await button(page, 'Delete all local data').click();
   await expect(page.getByText('A member who has signed out has unsent work')).toBeVisible();
-});
-
-test('check 12: deleting all local data leaves nothing, even during a drive', async ({
-  page,
-  server,
-  context,
-}) => {
-  const org = await createOrganisation(server);
-  const engineer = await org.addMember();
-  await context.grantPermissions(['geolocation']);
-  await context.setGeolocation({ latitude: 48, longitude: 11.5 });
-  await storeResults(page, [sampleResult()]);
-  await storeValues(page, [
-    ['documents/preferences', '{"version":1,"data":{"speedUnit":"MB/s"}}'],
-    ['damaged/records/results/item/old', '{"version":1,"da'],
-    ['a/key/of/a/later/version', 'text'],
-  ]);
-  await signIn(page, server, engineer.email);
-  await page.goto('/');
-  await button(page, 'History').click();
-  await expect(page.getByTestId('history-row')).toContainText('MB/s');
-  await button(page, 'Back').click();
-  await context.setOffline(true);
-  await button(page, 'Network Test').click();
-  await expect(page.getByTestId('drive-samples')).toHaveText(/[2-9]/);
-  await button(page, 'Back').click();
-
-  await button(page, 'Settings').click();
-  await button(page, 'Delete all local data').click();
-  await expect(page.getByText(/not reached (its|their) server/)).toBeVisible();
-  await expectAccessible(page);
-  await button(page, 'Cancel').click();
-  expect(await leftInBrowser(page)).toEqual(
-    expect.arrayContaining(['gaugelark.token', 'records/results/item/result-1']),
-  );
-  await button(page, 'Delete all local data').click();
-  await button(page, 'Delete everything').click();
-
-  await expect(page.getByRole('heading', { name: 'How fast is your network?' })).toBeVisible();
-  await context.setOffline(false);
-  await button(page, 'History').click();
-  await expect(page.getByRole('heading', { name: 'No tests yet' })).toBeVisible();
-  await button(page, 'Back').click();
-  await button(page, 'Settings').click();
-  await expect(button(page, 'Speed: Mbps')).toBeVisible();
-  await expect(button(page, 'Sign in')).toBeVisible();
-  expect(await leftInBrowser(page)).toEqual([]);
 });

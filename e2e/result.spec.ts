@@ -1,6 +1,7 @@
 import { expectAccessible } from './support/accessibility';
+import { button, confirm } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { button, finishedResult } from './support/speedTest';
+import { finishedResult } from './support/speedTest';
 
 test.use({
   geolocation: { latitude: 50.1109, longitude: 8.6821 },
@@ -36,7 +37,7 @@ test('a result outlasts a reload, is shared as previewed, and is deleted', async
 
   await test.step('delete', async () => {
     await button(page, 'Delete').click();
-    await page.getByTestId('dialog-confirm').click();
+    await confirm(page);
     await expect(page).toHaveURL('/');
     await page.goto(address);
     await expect(page.getByText('Result not found')).toBeVisible();

@@ -4,11 +4,10 @@ import { SESSIONS_PER_PAGE, SAMPLES_PER_PAGE } from '@gaugelark/core/api/review'
 import type { Page } from '@playwright/test';
 import { entryOf, samplesOf, secondOfDrive } from '../server/testing/entries';
 import { expectAccessible } from './support/accessibility';
+import { button, confirm } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createOrganisation, MANAGER_EMAIL, signInByApi } from './support/organisation';
 import { signIn } from './support/signIn';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function exported(page: Page, format: string) {
   const download = page.waitForEvent('download');
@@ -61,7 +60,7 @@ test('the manager sees the drive that the engineer recorded', async ({
 
   await page.route('**/sync', (route) => route.abort('connectionrefused'));
   await button(page, 'Stop').click();
-  await page.getByTestId('dialog-confirm').click();
+  await confirm(page);
   await expect(page.getByTestId('session-failed')).toHaveText('0');
   await expect(page.getByTestId('upload-notice')).toContainText('The last try failed');
   await button(page, 'Upload').hover();

@@ -6,10 +6,10 @@ import { Outbox } from '@gaugelark/core/sync/outbox';
 import type { Page } from '@playwright/test';
 import { entryOf } from '../server/testing/entries';
 import { expectAccessible } from './support/accessibility';
+import { button, confirm } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createOrganisation, MANAGER_EMAIL } from './support/organisation';
 import { signIn } from './support/signIn';
-import { button } from './support/speedTest';
 import { storeValues } from './support/storedResults';
 
 /** Leaves on the device what earlier drives would have: each has 3 samples and a result. */
@@ -63,7 +63,7 @@ test('a member’s records wait, go on Send now, report a refusal and follow a d
   await context.setOffline(true);
   await button(page, 'Delete').click();
   await expect(page.getByText('deleted on your organisation’s server too')).toBeVisible();
-  await page.getByTestId('dialog-confirm').click();
+  await confirm(page);
   await expect(rows).toHaveCount(1);
   expect(await resultsOnServer()).toHaveLength(1);
   await context.setOffline(false);
@@ -72,7 +72,7 @@ test('a member’s records wait, go on Send now, report a refusal and follow a d
   await page.goto('/settings');
   await button(page, 'Sign out').click();
   await expect(page.getByText('2 items have not been sent')).toBeVisible();
-  await page.getByTestId('dialog-confirm').click();
+  await confirm(page);
   await expect(page.getByText('Not signed in')).toBeVisible();
   await page.goto('/history');
   await expect(page.getByText('No tests yet')).toBeVisible();

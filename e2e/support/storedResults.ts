@@ -5,16 +5,23 @@ import { createMemoryStore } from '@gaugelark/core/storage/testing/memoryStore';
 import type { Page } from '@playwright/test';
 
 /** Writes raw values into the web app's store. The app sees them when it is next opened. */
-export async function storeValues(page: Page, values: [key: string, text: string][]) {
+export async function storeValues(
+  page: Page,
+  values: [key: string, text: string][],
+  place = ['gaugelark', 'values'],
+) {
   await page.goto('/');
-  await page.evaluate(async (entries) => {
-    const opening = indexedDB.open('gaugelark');
-    opening.onupgradeneeded = () => opening.result.createObjectStore('values');
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const transaction = opening.result.transaction('values', 'readwrite');
-    for (const [key, text] of entries) transaction.objectStore('values').put(text, key);
-    await new Promise((resolve) => (transaction.oncomplete = resolve));
-  }, values);
+  await page.evaluate(
+    async ({ entries, place: [database, table] }) => {
+      const opening = indexedDB.open(database);
+      opening.onupgradeneeded = () => opening.result.createObjectStore(table);
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const transaction = opening.result.transaction(table, 'readwrite');
+      for (const [key, text] of entries) transaction.objectStore(table).put(text, key);
+      await new Promise((resolve) => (transaction.oncomplete = resolve));
+    },
+    { entries: values, place },
+  );
 }
 
 /** Stores results, oldest first, exactly as the app would have saved them. */
