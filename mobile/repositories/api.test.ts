@@ -85,6 +85,46 @@ it('gives up after 15 s', async () => {
   expect(failed).toHaveBeenCalledWith(expect.objectContaining({ problem: 'unreachable' }));
 });
 
+describe('a floor plan of 800 kB, which gets 115 s', () => {
+  const plan = { jpegBase64: '/9j/'.repeat(200_000) };
+  const params = { id: 'site' };
+  const after = <T>(ms: number, signal: AbortSignal | null | undefined, value: T) =>
+    new Promise<T>((resolve, reject) => {
+      setTimeout(() => resolve(value), ms);
+      signal?.addEventListener('abort', () => reject(new Error('Aborted')));
+    });
+
+  async function outcomeOf(call: () => Promise<unknown>) {
+    await signInAs();
+    jest.useFakeTimers();
+    const outcome = call().catch(({ problem }) => problem);
+    await jest.advanceTimersByTimeAsync(200_000);
+    return outcome;
+  }
+
+  it.each([
+    [114_000, {}],
+    [116_000, 'unreachable'],
+  ])('goes up in %i ms as %j', async (ms, outcome) => {
+    fetchMock.mockImplementation((_url, init) => after(ms, init?.signal, reply(200, {})));
+    const upload = () => callApi('uploadFloorPlan', { params, body: plan });
+    expect(await outcomeOf(upload)).toEqual(outcome);
+  });
+
+  it.each([
+    [114_000, 800_000],
+    [116_000, 'unreachable'],
+  ])('comes down in %i ms as %j', async (ms, outcome) => {
+    fetchMock.mockImplementation(async (_url, init) => {
+      const headers = new Map([['content-length', '800000']]);
+      const text = () => after(ms, init?.signal, JSON.stringify(plan));
+      return { status: 200, headers, text } as never;
+    });
+    const download = async () => (await callApi('readFloorPlan', { params })).jpegBase64.length;
+    expect(await outcomeOf(download)).toEqual(outcome);
+  });
+});
+
 it('stops when its caller does', async () => {
   await signInAs();
   neverAnswer();

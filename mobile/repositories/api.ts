@@ -8,7 +8,7 @@ import {
 import { errorReplySchema } from '@gaugelark/core/api/endpoints';
 import type { Owner } from '@gaugelark/core/storage/layout';
 import { readConnectivity } from '@/services/connectivity';
-import { http } from '@/services/http';
+import { exchange } from '@/services/http';
 import { isSameOwner } from '@/stores/identity';
 import { CallFailure, failedAs } from './callFailure';
 import { readCredentials, reportRefusedToken } from './credentials';
@@ -49,9 +49,12 @@ export async function callServer<Name extends EndpointName>(
     // Left to itself, axios calls a POST without a body a form.
     'Content-Type': body === undefined ? false : 'application/json',
   };
-  const reply: Reply = await http
-    .request({ method, url: `${serverUrl}${url}`, data: body, headers, signal })
-    .catch(async () => Promise.reject(await silenceOf(signal)));
+  // A batch that times out is sent again in parts, which a plan cannot be.
+  const indivisibleBytes = name === 'uploadFloorPlan' ? JSON.stringify(body).length : 0;
+  const request = { method, url: `${serverUrl}${url}`, data: body, headers, signal };
+  const reply: Reply = await exchange({ ...request, indivisibleBytes }).catch(async () =>
+    Promise.reject(await silenceOf(signal)),
+  );
   if (reply.status !== 200) throw failureOf(reply);
   try {
     return checkedReply(name, reply.data);

@@ -4,6 +4,7 @@ import { ENDPOINTS, SIGN_IN_AGAIN } from '@gaugelark/core/api/endpoints';
 import { MAX_FLOOR_PLAN_BYTES } from '@gaugelark/core/api/review';
 import { MAX_SYNC_BYTES } from '@gaugelark/core/api/sync';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { allowSlowBody } from '../http/listener';
 import { documentation } from './openApi';
 import { Refusal } from './refusal';
 import type { ApiThread } from './thread';
@@ -51,11 +52,12 @@ export async function endpointRoutes(
     async (_request, reply) => void reply.header('cache-control', 'no-store'),
   );
 
-  /** Only a member can make the server hold a large body. */
-  async function requireMember({ headers }: FastifyRequest): Promise<void> {
+  /** Only a member can make the server hold a large body, or wait long for one. */
+  async function admitLargeBody({ headers, raw }: FastifyRequest): Promise<void> {
     if (!(await thread.run('authenticate', headers.authorization))) {
       throw new Refusal(401, SIGN_IN_AGAIN);
     }
+    allowSlowBody(raw);
   }
 
   for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
@@ -66,7 +68,7 @@ export async function endpointRoutes(
       schema: documentation(name),
       exposeHeadRoute: false,
       bodyLimit: largeBytes ?? USUAL_BODY_BYTES,
-      onRequest: largeBytes ? [requireMember] : [],
+      onRequest: largeBytes ? [admitLargeBody] : [],
       handler: (request, reply) => relay(thread, name, request, reply),
     });
   }

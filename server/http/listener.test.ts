@@ -1,5 +1,10 @@
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
+import { openDatabase } from '../database/open';
+import { createOrganisation } from '../organisations/createOrganisation';
+import { chooseDelivery } from '../signIn/delivery';
+import { issueToken } from '../signIn/tokens';
 import { tempFolder } from '../testing/folders';
 import { rawConnection } from '../testing/rawClient';
 import { startTestServer } from '../testing/testServer';
@@ -42,6 +47,28 @@ it('lets a body take longer than headers may', async () => {
   await sleep(quickHeaders.headersMs * 4);
   socket.write('cd');
   expect(await closed).toContain('"bytes":4');
+});
+
+it('ends a body that is still arriving after the limit, unless it is a member’s floor plan', async () => {
+  const database = { sqliteFile: join(tempFolder(), 'gaugelark.db') };
+  const db = await openDatabase(database);
+  const manager = await createOrganisation(db, 'Northwind', 'manager@example.com');
+  const token = await issueToken(db, manager.userId);
+  await db.destroy();
+  const api = { database, delivery: chooseDelivery({}, false) };
+  const { url } = await startTestServer({ timeouts: { ...TIMEOUTS, requestMs: 1000 }, api });
+  const body = '{"jpegBase64":"/9j/AAAA"}';
+  const headers = `Authorization: Bearer ${token}\r\nContent-Length: ${body.length}`;
+  const begin = (line: string) =>
+    rawConnection(
+      url,
+      `${line} HTTP/1.1\r\nHost: localhost\r\nConnection: close\r\n${headers}\r\nContent-Type: application/json\r\n\r\n{`,
+    );
+
+  const plan = await begin('PUT /sessions/site/floor-plan');
+  expect(await (await begin('POST /auth/otp/request')).closed).toBe('');
+  plan.socket.write(body.slice(1));
+  expect(await plan.closed).toMatch(/^HTTP\/1.1 200/);
 });
 
 it('closes with a connection still in its handshake', async () => {

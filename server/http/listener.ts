@@ -27,6 +27,23 @@ export const TIMEOUTS: Timeouts = {
  */
 const TLS_KEEP_ALIVE_MS = 3000;
 
+/** What the app allows the largest floor plan on the slowest link, and a little more. */
+const SLOW_BODY_MS = 20 * 60_000;
+const slowBodies = new WeakSet<http.IncomingMessage>();
+
+/** Lets this request go on arriving past `requestMs`. Silence still ends it. */
+export function allowSlowBody(request: http.IncomingMessage): void {
+  slowBodies.add(request);
+}
+
+/** Node's own limit is one for all requests, so it is left to bound the slow bodies. */
+function limitArrival(request: http.IncomingMessage, limitMs: number): void {
+  const timer = setTimeout(() => {
+    if (!request.complete && !slowBodies.has(request)) request.socket.destroy();
+  }, limitMs).unref();
+  request.once('close', () => clearTimeout(timer));
+}
+
 export interface Listener {
   server: http.Server;
   dropConnections(): void;
@@ -36,7 +53,7 @@ export interface Listener {
 function createServer(credentials: SecureContextOptions | null, timeouts: Timeouts): http.Server {
   const options: http.ServerOptions = {
     headersTimeout: timeouts.headersMs,
-    requestTimeout: timeouts.requestMs,
+    requestTimeout: SLOW_BODY_MS,
     keepAliveTimeout: timeouts.idleMs,
     connectionsCheckingInterval: Math.ceil(timeouts.headersMs / 10),
     noDelay: true,
@@ -57,6 +74,7 @@ export function createListener(
   timeouts: Timeouts,
 ): Listener {
   const server = createServer(credentials, timeouts).setTimeout(timeouts.idleMs);
+  server.on('request', (request) => limitArrival(request, timeouts.requestMs));
   // Node's closeAllConnections() misses sockets that are still in their TLS handshake.
   const sockets = new Set<Socket>();
   server.on('connection', (socket) => {
