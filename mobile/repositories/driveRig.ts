@@ -6,7 +6,7 @@ import { RESULT_KIND } from '@gaugelark/core/storage/resultKind';
 import type { StoredSession } from '@gaugelark/core/storage/sessionStore';
 import { readBattery } from '@/services/battery';
 import { keyValueStore } from '@/services/keyValueStore';
-import { readNetwork, readRf } from '@/services/radio';
+import { readRadio } from '@/services/radio';
 import { recordingClock } from '@/services/recordingClock';
 import { runDriveStep } from './driveSteps';
 import type { DriveTracker } from './driveTracker';
@@ -15,18 +15,8 @@ import type { OwnedSession } from './sessions';
 const results = new Collection(keyValueStore, RESULT_KIND);
 
 async function readConditions(): Promise<Conditions> {
-  const [{ networkType, carrier }, rf, { batteryPct, batteryTempC }] = await Promise.all([
-    readNetwork(),
-    readRf().catch(() => null),
-    readBattery(),
-  ]);
-  return {
-    networkType,
-    carrier,
-    cell: rf?.available ? rf.reading : null,
-    batteryPct,
-    batteryTempC,
-  };
+  const [radio, { batteryPct, batteryTempC }] = await Promise.all([readRadio(), readBattery()]);
+  return { ...radio, batteryPct, batteryTempC };
 }
 
 /** This phone's clock, sensors, network and storage, for one drive. */

@@ -5,7 +5,7 @@ import { openDriveStore } from '@gaugelark/core/storage/driveStore';
 import type { SessionList } from '@gaugelark/core/storage/sessionStore';
 import { keepScreenAwake } from '@/services/keepAwake';
 import { keyValueStore } from '@/services/keyValueStore';
-import { readNetwork, readRf } from '@/services/radio';
+import { readRadio } from '@/services/radio';
 import { claimRecording } from '@/services/recordingClaim';
 import { beginSession, listSessions, readSession, sessionStore } from './sessions';
 
@@ -18,11 +18,6 @@ export interface SignalRecording {
   /** Stops, and gives up whatever the store still refuses. */
   close(): Promise<void>;
 }
-
-const readConditions: SignalRig['readConditions'] = async () => {
-  const [network, rf] = await Promise.all([readNetwork(), readRf().catch(() => null)]);
-  return { ...network, cell: rf?.available ? rf.reading : null };
-};
 
 /** Starts an engineering session. Null while this browser is recording something else. */
 export async function startSignalRecording(
@@ -44,7 +39,7 @@ export async function startSignalRecording(
     const rig: SignalRig = {
       clock: systemClock,
       wallMs: Date.now,
-      readConditions,
+      readConditions: readRadio,
       store: openDriveStore(keyValueStore, session.id, owner),
       onChange(status) {
         if (status.phase === 'finished') letGo();
@@ -74,12 +69,16 @@ async function listAll(): Promise<SessionList> {
   return { ...counts, sessions: sessions.filter(({ session }) => session.kind === 'engineering') };
 }
 
-/** The engineering sessions, newest first. Those that nothing records any more are ended first. */
-export async function listSignalRecordings(): Promise<SessionList> {
-  const list = await listAll();
-  const unended = list.sessions.filter(({ session }) => !hasEnded(session));
+/** Ends the present user's engineering sessions that nothing records any more. */
+export async function endAbandonedRecordings(): Promise<void> {
+  const unended = (await listAll()).sessions.filter(({ session }) => !hasEnded(session));
   const release = unended.length > 0 && openCount === 0 && (await claimRecording(() => {}));
-  if (!release) return list;
+  if (!release) return;
   await Promise.all(unended.map(({ session }) => endAbandoned(session.id))).finally(release);
+}
+
+/** Newest first. Another tab may have crashed since this one started, so it tidies up again. */
+export async function listSignalRecordings(): Promise<SessionList> {
+  await endAbandonedRecordings();
   return listAll();
 }

@@ -1,5 +1,6 @@
 import { rfStatusOf, type RfStatus } from '@gaugelark/core/rf/availability';
 import { identifyNetwork, type NetworkIdentity } from '@gaugelark/core/rf/network';
+import type { RfReading } from '@gaugelark/core/rf/reading';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { readRawRadio } from '@/modules/device-probe/deviceProbe';
 import { readConnectivity } from './connectivity';
@@ -15,6 +16,18 @@ export async function readNetwork(): Promise<NetworkIdentity> {
 /** The data SIM's cells, also while Wi-Fi carries the traffic. Rejects if the module fails. */
 export async function readRf(): Promise<RfStatus> {
   return rfStatusOf(await readRawRadio());
+}
+
+/** The cells as a recording notes them. Never rejects: null stands for every obstacle. */
+export async function readCell(): Promise<RfReading | null> {
+  const rf = await readRf().catch(() => null);
+  return rf?.available ? rf.reading : null;
+}
+
+/** Both of what a sample holds. */
+export async function readRadio(): Promise<NetworkIdentity & { cell: RfReading | null }> {
+  const [network, cell] = await Promise.all([readNetwork(), readCell()]);
+  return { ...network, cell };
 }
 
 /**

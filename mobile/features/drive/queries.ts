@@ -4,8 +4,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { queryKeys } from '@/features/queryKeys';
-import { recoverDrive, type DriveRefusal } from '@/repositories/drives';
+import type { DriveRefusal } from '@/repositories/drives';
 import { readDriveResults } from '@/repositories/driveRig';
+import { recoverSessions } from '@/repositories/recovery';
 import { listSessions, readSession, readSessionOverview } from '@/repositories/sessions';
 
 function useRefetchOnReturn<Data>(query: UseQueryResult<Data>): UseQueryResult<Data> {
@@ -18,9 +19,9 @@ export function useSessionList(): UseQueryResult<SessionList> {
   return useRefetchOnReturn(useQuery({ queryKey: queryKeys.sessionList, queryFn: listSessions }));
 }
 
-/** Reopens a drive that a kill left behind. Its data says why one could not be reopened. */
+/** Settles the sessions that a kill left open. Its data says why a drive could not be reopened. */
 export function useRecovery(): UseQueryResult<DriveRefusal | null> {
-  return useQuery({ queryKey: queryKeys.driveRecovery, queryFn: recoverDrive });
+  return useQuery({ queryKey: queryKeys.driveRecovery, queryFn: recoverSessions });
 }
 
 export type StoredDrive = StoredSession & { results: StepSpeeds[] };
