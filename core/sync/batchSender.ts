@@ -29,7 +29,9 @@ export class BatchSender {
       return await this.post(records, errand);
     } catch (error) {
       const trouble = this.link.troubleOf(error);
-      if (trouble === 'silent') this.limit = Math.ceil(Math.min(this.limit, records.length) / 4);
+      // A batch too long for the gap between a drive's pings would be aborted every time.
+      const tooSlow = trouble === 'silent' || errand.signal.aborted;
+      if (tooSlow) this.limit = Math.ceil(Math.min(this.limit, records.length) / 4);
       if (trouble !== 'tooLarge') throw error;
       const { message } = error as Error;
       return divisible ? this.inHalves(records, errand) : [{ status: 'refused', message }];

@@ -9,4 +9,6 @@ export interface SyncRig extends Errand {
   sender: BatchSender;
   /** A session's floor plan as base64 JPEG, or null if it is no longer on the device. */
   readPlan(sessionId: string): Promise<string | null>;
+  /** True while pings would cut a plan's upload short, again and again. */
+  plansWait(): boolean;
 }

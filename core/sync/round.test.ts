@@ -111,6 +111,31 @@ it('lets a plan that cannot get through hold up only its own session', async () 
   expect(phone.heldCount('sample')).toBe(6);
 });
 
+it('keeps a plan back while a recording pings, and its session unfinished', async () => {
+  await record('floor', 3, INDOORS);
+  phone.plans.set('floor', '/9j/');
+  phone.plansWait = true;
+  await phone.round();
+  expect([phone.heldCount('sample'), phone.heldCount('plan')]).toEqual([3, 0]);
+  expect(await stateOf('floor')).toBe('stopped');
+  phone.plansWait = false;
+  await phone.round();
+  expect([phone.heldCount('plan'), await stateOf('floor')]).toEqual([1, 'uploaded']);
+});
+
+it('makes its batches smaller until they fit between two pings', async () => {
+  await record('drive', 300);
+  for (let round = 0; round < 20; round++) {
+    const ping = new AbortController();
+    phone.before = (_name, records) => {
+      if (records.length > 100) ping.abort();
+      return ping.signal.aborted && fail('cut');
+    };
+    await phone.round(MEMBER, ping.signal).catch(() => undefined);
+  }
+  expect([phone.heldCount('sample'), await stateOf('drive')]).toEqual([300, 'uploaded']);
+});
+
 it('never calls a session uploaded early, whichever calls, replies and writes fail', async () => {
   const fate = fc.constantFrom('fine', 'fine', 'cut', 'other', 'lostReply', 'fullDisk');
   const property = fc.asyncProperty(fc.array(fate, { maxLength: 14 }), async (fates) => {

@@ -72,6 +72,7 @@ export async function finishSession(
   receipt: SessionReceipt,
 ): Promise<void> {
   const { outbox, owner } = rig;
+  if (session.floorPlan && rig.plansWait()) return;
   if (session.floorPlan) await sendPlan(rig, session.id);
   const refusal = (await outbox.listRefusals(owner)).find((one) => one.sessionId === session.id);
   if (refusal) await outbox.refuse({ ...refusal, id: refusalId('session', session.id) }, owner);

@@ -42,11 +42,22 @@ export class SyncWorker {
     this.startIfDue();
   }
 
-  /** Aborts the round under way and starts none, until the returned function is called. */
-  hold(): () => void {
+  /** While this is true, a round should begin no further call, and reject instead. */
+  get held(): boolean {
+    return this.holdCount > 0;
+  }
+
+  /**
+   * Starts no round until the returned function is called. The one under way is aborted, after
+   * `graceMs` if it is given that long to end by itself.
+   */
+  hold(graceMs = 0): () => void {
+    const abort = (): void => this.running?.stop.abort();
     this.holdCount += 1;
-    this.running?.stop.abort();
+    if (graceMs === 0) abort();
+    const cancelAbort = graceMs > 0 ? this.rig.clock.after(graceMs, abort) : null;
     return () => {
+      cancelAbort?.();
       this.holdCount -= 1;
       this.startIfDue();
     };
@@ -79,14 +90,14 @@ export class SyncWorker {
   }
 
   private startIfDue(): void {
-    if (!this.due || this.holdCount > 0 || this.running) return;
+    if (!this.due || this.held || this.running) return;
     this.due = false;
     const stop = new AbortController();
     const ended = this.rig
       .round(stop.signal)
       .then(
         () => this.succeed(),
-        (error: Error) => this.fail(error, stop.signal.aborted),
+        (error: Error) => this.fail(error, stop.signal.aborted || this.held),
       )
       .then(() => {
         this.running = null;

@@ -1,11 +1,12 @@
 import type { TimedFix } from '@gaugelark/core/sessions/sampling';
+import { createTaskQueue } from '@gaugelark/core/storage/keyValueStore';
 import i18next from 'i18next';
 import { watchForeground } from '@/services/foreground';
 import { keepScreenAwake } from '@/services/keepAwake';
 import { runRecordingClock } from '@/services/recordingClock';
 import { startTracking } from '@/services/routeTracking';
-import { createTaskQueue } from '@gaugelark/core/storage/keyValueStore';
 import { useDrive } from '@/stores/drive';
+import { holdFloorPlans } from './sync';
 
 /**
  * Holds what keeps a drive alive: location, the clock and, failing the background, the screen. It
@@ -31,6 +32,7 @@ export class DriveTracker {
         body: i18next.t('drive:notification.body'),
       });
       runRecordingClock(true);
+      const releasePlans = holdFloorPlans();
       const letSleep = screenOnly ? keepScreenAwake() : null;
       // The permission may have been given meanwhile, and a browser drops a hidden tab's wake lock.
       const unwatch = watchForeground((inForeground) => {
@@ -38,6 +40,7 @@ export class DriveTracker {
       });
       this.release = () => {
         unwatch();
+        releasePlans();
         letSleep?.();
         runRecordingClock(false);
         return stop();

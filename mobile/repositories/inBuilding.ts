@@ -6,12 +6,13 @@ import { watchForeground } from '@/services/foreground';
 import { newId } from '@/services/ids';
 import { discardImage, imageCodec } from '@/services/imageCodec';
 import { keepScreenAwake } from '@/services/keepAwake';
-import { readNetwork, readRf, requestRfPermissions } from '@/services/radio';
+import { readCell, readNetwork, requestRfPermissions } from '@/services/radio';
 import { claimRecording } from '@/services/recordingClaim';
 import { feedbackRecords } from './feedback';
 import { keepFloorPlan, removeFloorPlan } from './floorPlans';
 import { pingFromPhone } from './phonePing';
 import { beginSession, deleteSession, sessionStore } from './sessions';
+import { holdFloorPlans } from './sync';
 
 /** Copies the image and opens a session on it, or says why the image cannot be a plan. */
 export async function startWalk(
@@ -58,18 +59,14 @@ export async function holdWalk(
     wallMs: Date.now,
     sessions: sessionStore,
     readNetwork,
-    readCell: () =>
-      readRf().then(
-        (rf) => (rf.available ? rf.reading : null),
-        () => null,
-      ),
+    readCell,
     ping: pingFromPhone,
     saveFeedback: (event) => feedbackRecords.save(event, owner),
     onReportFailure,
   };
   const walk = new Walk(rig, id, owner);
   const unwatch = watchForeground((inForeground) => inForeground || walk.interrupt());
-  const holds = [releaseClaim, keepScreenAwake(), unwatch];
+  const holds = [releaseClaim, keepScreenAwake(), holdFloorPlans(), unwatch];
   async function letGo(): Promise<void> {
     await walk.close();
     holds.splice(0).forEach((release) => release());

@@ -7,6 +7,7 @@ import { loadPreferences } from '@/stores/preferences';
 import { useTestActivity } from '@/stores/testActivity';
 import { readKnownServers } from './knownServers';
 import { serverUrlOf } from './preferences';
+import { betweenUploads } from './sync';
 
 /**
  * Round trips from this phone to the speed server, as a step's figures. Offline it is failed with
@@ -22,5 +23,5 @@ export async function pingFromPhone(
   const homeUrl = serverUrlOf(await loadPreferences());
   if (homeUrl === null) return unmeasured('noServer');
   const knownServers = await readKnownServers(homeUrl).catch(() => undefined);
-  return pingSpeedServer({ platform, homeUrl, knownServers, signal });
+  return betweenUploads(() => pingSpeedServer({ platform, homeUrl, knownServers, signal }));
 }

@@ -1,18 +1,21 @@
 import { sampleResult } from '@gaugelark/core/records/testing/sampleResult';
 import { fetch } from 'expo/fetch';
+import { changePreferences } from '@/stores/preferences';
 import { useSyncStatus } from '@/stores/syncStatus';
 import { useTestActivity } from '@/stores/testActivity';
 import { setNetwork } from '@/testing/fakeNetwork';
 import { signInAs } from '@/testing/identity';
 import { countAllUnsent, countUnsent, signOut } from './account';
+import { pingFromPhone } from './phonePing';
 import { readResult } from './results';
 import { startSync, withSyncStopped } from './sync';
 import { outbox } from './syncOutbox';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
-let server: 'up' | 'down' | 'hanging' | 'expired' | 'full';
+let server: 'up' | 'down' | 'hanging' | 'expired' | 'full' | 'slow';
 let uploads: { token: string; signal: AbortSignal }[];
+let traffic: string[];
 let stop: () => void;
 
 const pass = (ms = 1) => jest.advanceTimersByTimeAsync(ms);
@@ -21,13 +24,16 @@ const isSynced = async () => (await readResult('result-1'))?.synced;
 beforeEach(async () => {
   jest.useFakeTimers();
   uploads = [];
+  traffic = [];
   jest.mocked(fetch).mockImplementation(async (url, init: any) => {
+    traffic.push(new URL(url).pathname);
     if (String(url).endsWith('/sync')) {
       uploads.push({ token: init.headers.Authorization, signal: init.signal });
     }
     if (server === 'down') throw new Error('Network request failed');
     if (server === 'hanging')
       await new Promise((_, fail) => init.signal.addEventListener('abort', fail));
+    if (server === 'slow') await new Promise((done) => setTimeout(done, 1500));
     const text = async () => JSON.stringify({ outcomes: [{ status: 'stored' }], message: 'Full' });
     const status = { expired: 401, full: 507 }[server as string] ?? 200;
     return { status, headers: new Map(), text } as never;
@@ -112,4 +118,34 @@ it('has stopped by the time an erasing task runs', async () => {
   expect(during).toEqual([false, 1]);
   await pass();
   expect(await isSynced()).toBe(true);
+});
+
+describe('a ping from the phone', () => {
+  const PING = '/speedtest/servers';
+  beforeEach(() => changePreferences({ serverUrl: 'https://org.example' }));
+
+  it('waits for the answer to an upload, and goes before the next one', async () => {
+    await outbox.deletions.save({ id: 'mark', resultId: 'gone' }, await signInAs());
+    await startWith('slow');
+    const ping = pingFromPhone();
+    await pass(1400);
+    expect(traffic).toEqual(['/results/gone']);
+    await pass(1400);
+    expect(traffic).toEqual(['/results/gone', PING]);
+    expect(useSyncStatus.getState().failure).toBeNull();
+    await pass(5000);
+    await ping;
+    expect([traffic.at(-1), await isSynced()]).toEqual(['/sync', true]);
+  });
+
+  it('aborts an upload that takes over 2 s more', async () => {
+    await startWith('hanging');
+    server = 'up';
+    const ping = pingFromPhone();
+    await pass(1900);
+    expect([traffic, uploads[0]?.signal.aborted]).toEqual([['/sync'], false]);
+    await pass(200);
+    await ping;
+    expect([traffic[1], uploads[0]?.signal.aborted]).toEqual([PING, true]);
+  });
 });

@@ -18,6 +18,8 @@ import { readFloorPlan } from './floorPlans';
 import { flushStatusMoves, readStatusMoves } from './statusMoves';
 import { outbox } from './syncOutbox';
 
+/** A batch that is answered has left the link empty. An aborted one may still be queued on it. */
+const LAST_CALL_GRACE_MS = 2000;
 const TOO_LARGE = 413;
 /** A server that is busy, stopping or full would say the same to every other upload. */
 const NOT_NOW = [429, 503, 507];
@@ -33,6 +35,7 @@ function troubleOf(error: unknown): Trouble {
 
 const link: SyncLink = {
   async call(name, input, { owner, signal }) {
+    if (worker.held) throw new CallFailure('cancelled');
     const reply = await callApi(name, input, { owner, signal });
     useSyncStatus.setState(({ answerCount }) => ({ answerCount: answerCount + 1 }));
     return reply;
@@ -41,16 +44,19 @@ const link: SyncLink = {
 };
 const sender = new BatchSender(link, recordingClock);
 
+let planHoldCount = 0;
+
 async function round(signal: AbortSignal): Promise<void> {
   const owner = await currentOwner();
   if (owner === null) return;
-  const rig = { owner, signal, outbox, link, sender, readPlan: readFloorPlan };
+  const plansWait = (): boolean => planHoldCount > 0;
+  const rig = { owner, signal, outbox, link, sender, readPlan: readFloorPlan, plansWait };
   // Listing the runs closes those that a crash left running, which would otherwise never go.
   await runRound(rig, [listRuns, () => flushStatusMoves(signal)]);
 }
 
 // On the recording's clock, so that uploads go on while a drive runs in Android's background.
-const worker = new SyncWorker({
+const worker: SyncWorker = new SyncWorker({
   clock: recordingClock,
   round,
   onChange: (status) => useSyncStatus.setState(status),
@@ -62,14 +68,28 @@ export function sendNow(): void {
 }
 
 /** Runs the task once sync has stopped and made its last write, as erasing the device needs. */
-export async function withSyncStopped<T>(task: () => Promise<T>): Promise<T> {
-  const release = worker.hold();
+export async function withSyncStopped<T>(task: () => Promise<T>, graceMs = 0): Promise<T> {
+  const release = worker.hold(graceMs);
   try {
     await worker.idle();
     return await task();
   } finally {
     release();
   }
+}
+
+/** Runs a short measurement with no upload beside it, which would add its queue to the latency. */
+export function betweenUploads<T>(measure: () => Promise<T>): Promise<T> {
+  return withSyncStopped(measure, LAST_CALL_GRACE_MS);
+}
+
+/** For a recording that pings: floor plans wait until the returned function is called. */
+export function holdFloorPlans(): () => void {
+  planHoldCount += 1;
+  return () => {
+    planHoldCount -= 1;
+    worker.nudge();
+  };
 }
 
 function holdDuringTests(): () => void {

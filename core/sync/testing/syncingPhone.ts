@@ -31,6 +31,7 @@ export class SyncingPhone {
   /** Each may throw: before the server sees a call, and after it has stored it. */
   before = (_name: string, _records: SyncEntry[]): unknown => undefined;
   after = (): unknown => undefined;
+  plansWait = false;
   refuses = (_entry: SyncEntry) => false;
 
   private readonly link: SyncLink = {
@@ -55,17 +56,11 @@ export class SyncingPhone {
   };
   private readonly sender = new BatchSender(this.link, this.clock);
 
-  round(owner = MEMBER) {
+  round(owner = MEMBER, signal = new AbortController().signal) {
     const { outbox, link, sender } = this;
     const readPlan = async (id: string) => this.plans.get(id) ?? null;
-    return runRound({
-      owner,
-      signal: new AbortController().signal,
-      outbox,
-      link,
-      sender,
-      readPlan,
-    });
+    const plansWait = () => this.plansWait;
+    return runRound({ owner, signal, outbox, link, sender, readPlan, plansWait });
   }
 
   survey(owner = MEMBER) {
