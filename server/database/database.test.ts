@@ -16,15 +16,18 @@ import { startTestServer } from '../testing/testServer';
 import type { DatabaseLocation } from './location';
 import { MIGRATIONS } from './migrations';
 import { openDatabase } from './open';
-import frozen from './testing/schema-1.json';
 
-/** Made by release 0.1.0, and never to be made again. The JSON holds what that release answered. */
-const FROZEN_FILE = gunzipSync(readFileSync(new URL('testing/schema-1.db.gz', import.meta.url)));
+/** Made by a release with that schema, and never to be made again. The JSON holds what it answered. */
+const FROZEN = [1, 2].map((schema) => {
+  const read = (type: string) =>
+    readFileSync(new URL(`testing/schema-${schema}.${type}`, import.meta.url));
+  return { schema, file: gunzipSync(read('db.gz')), ...JSON.parse(read('json').toString()) };
+});
 
 /** PostgreSQL gets the frozen file's own tables and rows. */
-async function thaw(location: DatabaseLocation) {
-  if ('sqliteFile' in location) return writeFileSync(location.sqliteFile, FROZEN_FILE);
-  const source = new Sqlite(join(tempFolder({ db: FROZEN_FILE }), 'db'));
+async function thaw(location: DatabaseLocation, file: Buffer) {
+  if ('sqliteFile' in location) return writeFileSync(location.sqliteFile, file);
+  const source = new Sqlite(join(tempFolder({ db: file }), 'db'));
   const client = new pg.Client(location.postgresUrl);
   await client.connect();
   const parts = source.prepare<[], Record<string, string>>('select * from sqlite_master').all();
@@ -55,8 +58,8 @@ function runOn(location: DatabaseLocation, args: string[]) {
 const create = (manager: string, name = 'Northwind') =>
   ['org', 'create'].concat('--name', name, '--manager', manager);
 
-async function serveFrozen(database: DatabaseLocation) {
-  await thaw(database);
+async function serveFrozen(database: DatabaseLocation, frozen = FROZEN[0]) {
+  await thaw(database, frozen.file);
   const { url } = await startTestServer({ api: { database, delivery: null } });
   const db = await open(database);
   const manager = apiClient(url, await issueToken(db, frozen.managerId));
@@ -64,8 +67,8 @@ async function serveFrozen(database: DatabaseLocation) {
 }
 
 describeOnEachDatabase((newDatabase, engine) => {
-  it("opens the first release's database whole", async () => {
-    const { manager, engineer } = await serveFrozen(await newDatabase());
+  it.each(FROZEN)('opens a released database of schema $schema whole', async (frozen) => {
+    const { manager, engineer } = await serveFrozen(await newDatabase(), frozen);
     for (const { name, input, reply } of frozen.reads) {
       expect(await manager.call(name as never, input as never), name).toMatchObject(reply);
     }
@@ -148,11 +151,13 @@ describeOnEachDatabase((newDatabase, engine) => {
   });
 });
 
-it("still begins with the first release's statements", () => {
-  const schemaOf = (file: Sqlite.Database) =>
-    file.prepare("select sql from sqlite_master where name != 'schema_versions'").all();
-  const released = new Sqlite(join(tempFolder({ db: FROZEN_FILE }), 'db'));
-  expect(schemaOf(new Sqlite().exec(MIGRATIONS[0].join(';')))).toEqual(schemaOf(released));
+it.each(FROZEN)('still begins with the statements of schema $schema', ({ schema, file }) => {
+  const schemaOf = (db: Sqlite.Database) =>
+    db.prepare("select sql from sqlite_master where name != 'schema_versions' order by name").all();
+  const released = new Sqlite(join(tempFolder({ db: file }), 'db'));
+  expect(schemaOf(new Sqlite().exec(MIGRATIONS.slice(0, schema).flat().join(';')))).toEqual(
+    schemaOf(released),
+  );
   released.close();
 });
 
