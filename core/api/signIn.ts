@@ -20,4 +20,3 @@ export const accountSchema = z.object({ member: memberSchema, orgName: z.string(
 export type Account = z.infer<typeof accountSchema>;
 
 export const signedInSchema = accountSchema.extend({ token: z.string().min(1) });
-export type SignedIn = z.infer<typeof signedInSchema>;

@@ -31,7 +31,7 @@ export const syncRequestSchema = z.object({
   records: z.array(z.unknown()).max(MAX_SYNC_RECORDS),
 });
 
-export const syncOutcomeSchema = z.discriminatedUnion('status', [
+const syncOutcomeSchema = z.discriminatedUnion('status', [
   /** The server durably holds this revision, or a later one. */
   z.object({ status: z.literal('stored') }),
   /** The result was deleted, and stays so. */

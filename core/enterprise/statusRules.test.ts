@@ -1,9 +1,16 @@
 import { expect, it } from 'vitest';
-import { availableMoves, moveRefusal } from './statusRules';
+import { workOrderStatusSchema } from '../records/workOrder';
+import { moveRefusal } from './statusRules';
 
 const assignee = { userId: 'a', role: 'engineer' } as const;
 const colleague = { userId: 'b', role: 'engineer' } as const;
 const manager = { userId: 'm', role: 'manager' } as const;
+
+type Move = Parameters<typeof moveRefusal>;
+const availableMoves = (order: Move[0], mover: Move[2]) =>
+  workOrderStatusSchema.options.filter(
+    (to) => to !== order.status && !moveRefusal(order, to, mover),
+  );
 
 it.each([
   ['open', ['accepted'], ['cancelled']],

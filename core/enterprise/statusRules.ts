@@ -1,5 +1,5 @@
 import type { Member } from '../records/member';
-import { workOrderStatusSchema, type WorkOrder, type WorkOrderStatus } from '../records/workOrder';
+import type { WorkOrder, WorkOrderStatus } from '../records/workOrder';
 
 type Order = Pick<WorkOrder, 'status' | 'assigneeId'>;
 type Mover = Pick<Member, 'userId' | 'role'>;
@@ -37,11 +37,4 @@ export function moveRefusal(order: Order, to: WorkOrderStatus, mover: Mover): Mo
   if (isForward || to === order.status) return null;
   const message = `This work order is ${spoken(order.status)}, so it cannot become ${spoken(to)}`;
   return { status: 409, message };
-}
-
-/** The statuses that this member can move the order on to. */
-export function availableMoves(order: Order, mover: Mover): WorkOrderStatus[] {
-  return workOrderStatusSchema.options.filter(
-    (to) => to !== order.status && moveRefusal(order, to, mover) === null,
-  );
 }

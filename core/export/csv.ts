@@ -25,7 +25,7 @@ function lines(rows: CsvCell[][]): string {
   return `${Papa.unparse(inert, { escapeFormulae: FORMULA_START })}\r\n`;
 }
 
-/** The start of a file that is written in parts. */
+/** The start of a file, which is written in parts as RFC 4180 lays it out. */
 export function csvHead<R>(columns: CsvColumns<R>): string {
   return BYTE_ORDER_MARK + lines([Object.keys(columns)]);
 }
@@ -34,11 +34,6 @@ export function csvHead<R>(columns: CsvColumns<R>): string {
 export function csvRows<R>(columns: CsvColumns<R>, records: readonly R[]): string {
   const readers = Object.values(columns);
   return lines(records.map((record) => readers.map((read) => read(record))));
-}
-
-/** A whole file, as RFC 4180 lays it out. */
-export function toCsv<R>(columns: CsvColumns<R>, records: readonly R[]): string {
-  return csvHead(columns) + csvRows(columns, records);
 }
 
 type CellField<R> = { [Name in keyof R]: R[Name] extends CsvCell ? Name : never }[keyof R] & string;

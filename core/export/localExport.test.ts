@@ -11,13 +11,13 @@ import { RESULT_KIND } from '../storage/resultKind';
 import { SessionStore } from '../storage/sessionStore';
 import { createMemoryStore } from '../storage/testing/memoryStore';
 import { fill, note, openNotes } from '../storage/testing/notes';
-import { writeJson, writeResultsCsv, writeSamplesCsv } from './localExport';
+import { writeAllRecords, writeResultsCsv, writeSamplesCsv } from './localExport';
 import { StoredRecords } from './storedRecords';
 
 const MEMBER = { memberId: 'engineer', serverUrl: 'https://org.example' };
 
 const writeAll: typeof writeResultsCsv = (stored, append) =>
-  writeJson(stored, append, {
+  writeAllRecords(stored, append, {
     exportedAt: '2026-03-14T09:00:00.000Z',
     settings: { speedUnit: 'Mbps' },
     readFloorPlan: async (id) => `plan of ${id}`,

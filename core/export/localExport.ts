@@ -1,3 +1,4 @@
+import { inParts } from '../inParts';
 import { RESULT_KIND } from '../storage/resultKind';
 import { SAMPLE_LOG, SESSION_KIND } from '../storage/sessionKinds';
 import { RESULT_COLUMNS, SAMPLE_COLUMNS } from './columns';
@@ -9,19 +10,13 @@ type Append = (text: string) => void;
 /** Records in one part of a file, so that no string grows with the store. */
 const PART_SIZE = 500;
 
-function inParts<R>(records: readonly R[]): R[][] {
-  return Array.from({ length: Math.ceil(records.length / PART_SIZE) }, (_, at) =>
-    records.slice(at * PART_SIZE, (at + 1) * PART_SIZE),
-  );
-}
-
 /** Each of the writers resolves to the number of records that it wrote. */
 export async function writeResultsCsv(stored: StoredRecords, append: Append): Promise<number> {
   const records = await stored.read(RESULT_KIND.name);
   const results = records.flatMap((record) => RESULT_KIND.schema.safeParse(record).data ?? []);
   stored.leftOutCount += records.length - results.length;
   append(csvHead(RESULT_COLUMNS));
-  for (const part of inParts(results)) append(csvRows(RESULT_COLUMNS, part));
+  for (const part of inParts(results, PART_SIZE)) append(csvRows(RESULT_COLUMNS, part));
   return results.length;
 }
 
@@ -30,7 +25,7 @@ export async function writeSamplesCsv(stored: StoredRecords, append: Append): Pr
   append(csvHead(SAMPLE_COLUMNS));
   for (const session of await stored.read(SESSION_KIND.name)) {
     const samples = await stored.readLog(SAMPLE_LOG, session);
-    for (const part of inParts(samples)) append(csvRows(SAMPLE_COLUMNS, part));
+    for (const part of inParts(samples, PART_SIZE)) append(csvRows(SAMPLE_COLUMNS, part));
     count += samples.length;
   }
   return count;
@@ -44,7 +39,7 @@ export interface JsonExtras {
 }
 
 /** One list for each kind, a record to a line. An empty list is left out, as it may be another's. */
-export async function writeJson(
+export async function writeAllRecords(
   stored: StoredRecords,
   append: Append,
   { exportedAt, settings, readFloorPlan }: JsonExtras,
@@ -52,7 +47,7 @@ export async function writeJson(
   let count = 0;
   let openList: string | null = null;
   function add(list: string, records: readonly object[]): void {
-    for (const part of inParts(records)) {
+    for (const part of inParts(records, PART_SIZE)) {
       const lead = list === openList ? ',' : `${openList ? '\n]' : ''},\n${JSON.stringify(list)}:[`;
       append(`${lead}\n${part.map((record) => JSON.stringify(record)).join(',\n')}`);
       openList = list;

@@ -1,3 +1,4 @@
+import { inParts } from '../inParts';
 import type { RfSample } from '../records/rfSample';
 import type { StepRecord } from '../records/stepRecord';
 import type { SessionRecords, StepSpeeds } from '../sessions/sessionRecords';
@@ -31,7 +32,7 @@ const COLUMNS: CsvColumns<Entry> = Object.fromEntries(
 );
 
 /** The samples, then the steps, each oldest first. */
-function* partsOf({ samples, steps, results = [] }: ExportedSession): Generator<Entry[]> {
+function partsOf({ samples, steps, results = [] }: ExportedSession): Entry[][] {
   const speeds = new Map<string | null, StepSpeeds>(results.map((result) => [result.id, result]));
   const stepEntry = (step: StepRecord): Entry => {
     const { downloadMbps = null, uploadMbps = null } = speeds.get(step.resultId) ?? {};
@@ -41,9 +42,7 @@ function* partsOf({ samples, steps, results = [] }: ExportedSession): Generator<
     ...samples.map((sample): Entry => ({ record: 'sample', ...sample })),
     ...steps.map(stepEntry),
   ];
-  for (let at = 0; at < entries.length; at += ENTRIES_PER_PART) {
-    yield entries.slice(at, at + ENTRIES_PER_PART);
-  }
+  return inParts(entries, ENTRIES_PER_PART);
 }
 
 /** One row for each sample and step. The first column says which of the two it is. */

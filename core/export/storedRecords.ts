@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { inParts } from '../inParts';
 import { ChunkLog } from '../storage/chunkLog';
 import type { KeyValueStore } from '../storage/keyValueStore';
-import { isVisible, layoutOf, type Owner } from '../storage/layout';
+import { isVisible, layoutOf, smallKind, type Owner } from '../storage/layout';
 import type { LogKind } from '../storage/logLayout';
 import { SAMPLE_LOG, STEP_LOG } from '../storage/sessionKinds';
 import { decode, setAsideKey } from '../storage/versioned';
@@ -15,13 +16,7 @@ const LOG_KEY = /^logs\/([^/]+)\//;
 const anyRecord = z.looseObject({ id: z.string() });
 export type AnyRecord = z.infer<typeof anyRecord>;
 
-const { envelopeSchema } = layoutOf({
-  name: '',
-  version: 1,
-  schema: anyRecord,
-  summarySchema: anyRecord,
-  summarise: (record) => record,
-});
+const { envelopeSchema } = layoutOf(smallKind('', anyRecord));
 
 /** Stands for a log that this file has not been told of, so that its rows still come out. */
 function bareLog(name: string): LogKind<{ row: unknown }, unknown> {
@@ -69,8 +64,8 @@ export class StoredRecords {
     const keys = this.keys.filter((key) => key.startsWith(prefix));
     this.leftOutCount += this.keys.filter((key) => key.startsWith(setAsideKey(prefix))).length;
     const envelopes = [];
-    for (let start = 0; start < keys.length; start += READ_BATCH) {
-      for (const text of await this.store.read(keys.slice(start, start + READ_BATCH))) {
+    for (const batch of inParts(keys, READ_BATCH)) {
+      for (const text of await this.store.read(batch)) {
         const stored = decode(text, Infinity, envelopeSchema);
         if (stored.state === 'damaged') this.leftOutCount++;
         if (stored.state === 'ok') envelopes.push(stored.data);

@@ -1,4 +1,4 @@
-import type { DistanceUnit, SpeedUnit } from './units';
+import { LENGTH_UNITS, METRES_IN, type DistanceUnit, type SpeedUnit } from './units';
 
 /** A figure and its unit, apart for large displays and joined in `text`. */
 export interface Quantity {
@@ -9,8 +9,6 @@ export interface Quantity {
 
 const UNKNOWN = '–';
 const MAX_DECIMALS = 4;
-const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
 
 /** Decimal, as carriers count data and as the speed formula counts bits. */
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
@@ -67,11 +65,10 @@ export function formatBytes(bytes: number | null): Quantity {
 }
 
 export function formatDistance(metres: number | null, unit: DistanceUnit): Quantity {
-  const [small, smallM, large, largeM] =
-    unit === 'km' ? ['m', 1, 'km', 1000] : ['ft', METRES_PER_FOOT, 'mi', METRES_PER_MILE];
-  return metres !== null && metres / smallM < 999.5
-    ? quantity(metres / smallM, small, grouped)
-    : quantity(metres, large, (known) => threeFigures(known / largeM));
+  const [small, large] = LENGTH_UNITS[unit];
+  return metres !== null && metres / METRES_IN[small] < 999.5
+    ? quantity(metres / METRES_IN[small], small, grouped)
+    : quantity(metres, large, (known) => threeFigures(known / METRES_IN[large]));
 }
 
 /** "9.6 s", "2 min 05 s" or "1 h 05 min". */

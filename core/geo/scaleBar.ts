@@ -1,4 +1,4 @@
-import type { DistanceUnit } from '../format/units';
+import { LENGTH_UNITS, METRES_IN, type DistanceUnit } from '../format/units';
 import { metresPerUnit } from './projection';
 import type { Viewport } from './viewport';
 
@@ -6,11 +6,9 @@ export interface ScaleBar {
   /** In screen points. */
   width: number;
   amount: number;
-  unit: 'm' | 'km' | 'ft' | 'mi';
+  unit: keyof typeof METRES_IN;
 }
 
-const METRES = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 };
-const UNITS = { km: ['m', 'km'], miles: ['ft', 'mi'] } as const;
 const MAX_WIDTH = 96;
 
 function roundedDown(amount: number): number {
@@ -22,8 +20,8 @@ function roundedDown(amount: number): number {
 export function scaleBarOf(view: Viewport, preferred: DistanceUnit): ScaleBar {
   const metresPerPoint = metresPerUnit(view.center) / view.scale;
   const roomM = metresPerPoint * MAX_WIDTH;
-  const [small, large] = UNITS[preferred];
-  const unit = roomM >= METRES[large] ? large : small;
-  const amount = roundedDown(roomM / METRES[unit]);
-  return { width: (amount * METRES[unit]) / metresPerPoint, amount, unit };
+  const [small, large] = LENGTH_UNITS[preferred];
+  const unit = roomM >= METRES_IN[large] ? large : small;
+  const amount = roundedDown(roomM / METRES_IN[unit]);
+  return { width: (amount * METRES_IN[unit]) / metresPerPoint, amount, unit };
 }

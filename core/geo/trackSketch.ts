@@ -38,7 +38,7 @@ interface Sketch {
 }
 
 /** Every line of one colour in a tile, as SVG path data. */
-export interface Stroke {
+interface Stroke {
   grade: Grade | null;
   path: string;
 }

@@ -11,13 +11,13 @@ import {
 } from './fields';
 
 /** A transfer's speed over time: `mbps[i]` is the mean from `i * stepMs`, warm-up included. */
-export const curveSchema = z.object({
+const curveSchema = z.object({
   stepMs: z.number().positive(),
   mbps: z.array(amountSchema).max(100),
 });
 export type Curve = z.infer<typeof curveSchema>;
 
-export const transferDetailSchema = z.object({
+const transferDetailSchema = z.object({
   curve: curveSchema,
   /** The timed transfer, warm-up second included. */
   durationMs: amountSchema,

@@ -2,11 +2,11 @@ import type { Measurement } from '../records/testResult';
 
 export const ACTIVITIES = ['video', 'calls', 'games'] as const;
 export type Activity = (typeof ACTIVITIES)[number];
-export type Grade = 'good' | 'fair' | 'poor';
+type Grade = 'good' | 'fair' | 'poor';
 
 const FLOORS = ['downloadMbps', 'uploadMbps'] as const;
 const CEILINGS = ['latencyMs', 'jitterMs', 'lossPct'] as const;
-export type Figure = (typeof FLOORS)[number] | (typeof CEILINGS)[number];
+type Figure = (typeof FLOORS)[number] | (typeof CEILINGS)[number];
 
 /** The least speed, and the most latency, jitter and loss, that earn a grade. */
 type Needs = Partial<Record<Figure, number>>;

@@ -3,7 +3,7 @@ import { GAP_AFTER_MS } from '../sessions/route';
 import type { NewSample } from '../sessions/sessionRecords';
 import { isOldReading } from './reading';
 
-export interface KpiPoint {
+interface KpiPoint {
   /** Since the first of the samples. */
   atMs: number;
   level: number;

@@ -10,7 +10,7 @@ export function freshRsrp(sample: Pick<NewSample, 'rsrp' | 'ageMs'>): number | n
   return isOldReading(sample) ? null : sample.rsrp;
 }
 
-export function scaleOf(samples: readonly NewSample[]): SignalScale {
+function scaleOf(samples: readonly NewSample[]): SignalScale {
   return samples.some((sample) => freshRsrp(sample) !== null) ? 'rsrp' : 'latency';
 }
 

@@ -15,6 +15,14 @@ export interface RecordKind<R extends Identified, S extends Identified> {
   summarise(record: R): S;
 }
 
+/** A kind at its first version, whose records are small enough to be their own summaries. */
+export function smallKind<R extends Identified>(
+  name: string,
+  schema: z.ZodType<R>,
+): RecordKind<R, R> {
+  return { name, version: 1, schema, summarySchema: schema, summarise: (record) => record };
+}
+
 const ownerSchema = z.object({ memberId: idSchema, serverUrl: z.string().max(2048) });
 export type Owner = z.infer<typeof ownerSchema>;
 

@@ -1,3 +1,4 @@
+import { inParts } from '../inParts';
 import type { KeyValueStore } from './keyValueStore';
 import { headSchema, positionOf, type Identified, type Layout, type Page } from './layout';
 import { RecordIndex } from './recordIndex';
@@ -25,8 +26,7 @@ async function scanRecords<R extends Identified, S extends Identified>(
 ): Promise<Scan<S>> {
   const index = new RecordIndex(store, layout);
   const scan: Scan<S> = { pages: [], damaged: new Map() };
-  for (let start = 0; start < ids.length; start += SCAN_BATCH) {
-    const batch = ids.slice(start, start + SCAN_BATCH);
+  for (const batch of inParts(ids, SCAN_BATCH)) {
     const items = await index.readItems(batch);
     for (const [at, id] of batch.entries()) {
       const item = items[at];

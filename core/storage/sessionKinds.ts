@@ -1,19 +1,13 @@
 import { z } from 'zod';
 import { rfSampleSchema, type RfSample } from '../records/rfSample';
-import { sessionSchema, type Session } from '../records/session';
+import { sessionSchema } from '../records/session';
 import { stepRecordSchema, type StepRecord } from '../records/stepRecord';
 import { MAX_NEIGHBOURS } from '../rf/reading';
-import type { RecordKind } from './layout';
+import { smallKind } from './layout';
 import type { LogKind } from './logLayout';
 import { SAMPLE_PACKING } from './samplePacking';
 
-export const SESSION_KIND: RecordKind<Session, Session> = {
-  name: 'sessions',
-  version: 1,
-  schema: sessionSchema,
-  summarySchema: sessionSchema,
-  summarise: (session) => session,
-};
+export const SESSION_KIND = smallKind('sessions', sessionSchema);
 
 /** Milliseconds since 1970, up to the last year that an ISO time has four digits for. */
 const epochMsSchema = z.int().min(0).lt(Date.UTC(10_000, 0));

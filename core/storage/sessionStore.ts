@@ -40,19 +40,19 @@ export interface UnsentBatch extends SessionRecords {
   receipt: SessionReceipt;
 }
 
-type Header = Pick<SessionOverview, 'session' | 'owner'> & { unsynced: boolean };
+type SessionFacts = Pick<SessionOverview, 'session' | 'owner'> & { unsynced: boolean };
 
-function headerOf({ record, owner, revision, syncedRevision }: Envelope<Session>): Header {
+function factsOf({ record, owner, revision, syncedRevision }: Envelope<Session>): SessionFacts {
   return { session: record, owner, unsynced: revision !== syncedRevision };
 }
 
 /** A point in a building can be undone until the end, and nothing sent can be taken back. */
-function maySend({ session, owner }: Header): boolean {
+function maySend({ session, owner }: SessionFacts): boolean {
   return owner !== null && (session.kind !== 'inbuilding' || hasEnded(session));
 }
 
-function overviewOf(header: Header, samples: LogCounts, steps: LogCounts): SessionOverview {
-  const { session, owner, unsynced } = header;
+function overviewOf(facts: SessionFacts, samples: LogCounts, steps: LogCounts): SessionOverview {
+  const { session, owner, unsynced } = facts;
   const waiting = Number(unsynced) + samples.unsentCount + steps.unsentCount;
   const uploaded = owner !== null && hasEnded(session) && waiting === 0;
   return {
@@ -61,7 +61,7 @@ function overviewOf(header: Header, samples: LogCounts, steps: LogCounts): Sessi
     sampleCount: samples.storedCount,
     stepCount: steps.storedCount,
     lostCount: samples.lostCount + steps.lostCount,
-    unsentCount: maySend(header) ? waiting : 0,
+    unsentCount: maySend(facts) ? waiting : 0,
   };
 }
 
@@ -85,20 +85,20 @@ export class SessionStore {
 
   async list(viewer: Owner | null): Promise<SessionList> {
     const { entries, ...counts } = await this.sessions.list(viewer);
-    const headers = entries.map(({ summary, ...entry }) => ({ session: summary, ...entry }));
-    return { sessions: await Promise.all(headers.map((one) => this.count(one))), ...counts };
+    const allFacts = entries.map(({ summary, ...entry }) => ({ session: summary, ...entry }));
+    return { sessions: await Promise.all(allFacts.map((one) => this.count(one))), ...counts };
   }
 
   async overview(id: string, viewer: Owner | null): Promise<SessionOverview | null> {
     const envelope = await this.sessions.get(id, viewer);
-    return envelope && this.count(headerOf(envelope));
+    return envelope && this.count(factsOf(envelope));
   }
 
   async read(id: string, viewer: Owner | null): Promise<StoredSession | null> {
     const envelope = await this.sessions.get(id, viewer);
     if (!envelope) return null;
     const [samples, steps] = await Promise.all([this.samples.readAll(id), this.steps.readAll(id)]);
-    const overview = overviewOf(headerOf(envelope), samples.counts, steps.counts);
+    const overview = overviewOf(factsOf(envelope), samples.counts, steps.counts);
     return { ...overview, samples: samples.records, steps: steps.records };
   }
 
@@ -106,13 +106,13 @@ export class SessionStore {
   async readUnsent(id: string, viewer: Owner, limit: number): Promise<UnsentBatch | null> {
     const envelope = await this.sessions.get(id, viewer);
     if (!envelope) return null;
-    const header = headerOf(envelope);
-    if (!maySend(header)) return null;
+    const facts = factsOf(envelope);
+    if (!maySend(facts)) return null;
     const steps = await this.steps.readUnsent(id, limit);
     const samples = await this.samples.readUnsent(id, limit - steps.records.length);
-    if (!header.unsynced && steps.records.length + samples.records.length === 0) return null;
+    if (!facts.unsynced && steps.records.length + samples.records.length === 0) return null;
     return {
-      session: header.session,
+      session: facts.session,
       samples: samples.records,
       steps: steps.records,
       receipt: {
@@ -138,8 +138,8 @@ export class SessionStore {
     await this.sessions.remove(id, viewer);
   }
 
-  private async count(header: Header): Promise<SessionOverview> {
-    const { id } = header.session;
-    return overviewOf(header, await this.samples.counts(id), await this.steps.counts(id));
+  private async count(facts: SessionFacts): Promise<SessionOverview> {
+    const { id } = facts.session;
+    return overviewOf(facts, await this.samples.counts(id), await this.steps.counts(id));
   }
 }

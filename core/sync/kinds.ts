@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../records/fields';
-import type { Identified, RecordKind } from '../storage/layout';
+import { smallKind } from '../storage/layout';
 
 export const MAX_REFUSAL_LENGTH = 300;
 
@@ -28,10 +28,6 @@ export function refusalId(thing: RefusedThing, id: string): string {
 
 const resultMarkSchema = z.object({ id: z.string(), resultId: idSchema });
 export type ResultMark = z.infer<typeof resultMarkSchema>;
-
-function smallKind<R extends Identified>(name: string, schema: z.ZodType<R>): RecordKind<R, R> {
-  return { name, version: 1, schema, summarySchema: schema, summarise: (record) => record };
-}
 
 /** What a server said no to, so that it is reported and not sent again. */
 export const REFUSAL_KIND = smallKind('syncRefusals', refusalSchema);

@@ -1,4 +1,5 @@
 import { hasEnded } from '../sessions/sessionRecords';
+import { sum } from '../statistics';
 import type { Listing } from '../storage/collection';
 import type { Identified, Owner } from '../storage/layout';
 import type { SessionOverview } from '../storage/sessionStore';
@@ -24,8 +25,6 @@ function lackingIn({ session, unsentCount, sampleCount, stepCount }: SessionOver
   const heldBack = session.kind === 'inbuilding' && !hasEnded(session);
   return heldBack ? 1 + sampleCount + stepCount : unsentCount;
 }
-
-const sum = (counts: number[]): number => counts.reduce((total, count) => total + count, 0);
 
 export async function surveyOutbox(outbox: Outbox, owner: Owner): Promise<Survey> {
   // Sessions first: the results and events of one that has ended by now are then in the lists below.

@@ -1,4 +1,5 @@
 import type { CallInput, CallReply } from '@gaugelark/core/api/calls';
+import { sum } from '@gaugelark/core/statistics';
 import { distinctOwners, type Owner } from '@gaugelark/core/storage/layout';
 import { surveyOutbox } from '@gaugelark/core/sync/survey';
 import { eraseToken, keepToken } from '@/services/token';
@@ -54,8 +55,7 @@ export async function countUnsent(): Promise<number> {
 /** The same for every member who has used this device, which is what erasing it would lose. */
 export async function countAllUnsent(): Promise<number> {
   const owners = distinctOwners([...(await outbox.owners()), ...(await ownersOfMoves())]);
-  const counts = await Promise.all(owners.map(countUnsentOf));
-  return counts.reduce((sum, count) => sum + count, 0);
+  return sum(await Promise.all(owners.map(countUnsentOf)));
 }
 
 async function countUnsentOf(owner: Owner): Promise<number> {

@@ -1,5 +1,5 @@
 import type { Owner } from '@gaugelark/core/storage/layout';
-import { readToken } from '@/services/token';
+import { tokenOf } from '@/services/token';
 import { changeIdentity, isSameOwner, loadIdentity, ownerOf } from '@/stores/identity';
 
 /** A token, and the only server that it may be sent to. */
@@ -18,7 +18,7 @@ export async function readCredentials(): Promise<Credentials | null> {
   const identity = await loadIdentity();
   if (identity === null || identity.expired) return null;
   const owner = ownerOf(identity);
-  const token = await readToken(owner);
+  const token = await tokenOf(owner);
   if (token !== null) return { ...owner, token };
   await expire(owner);
   return null;
@@ -26,5 +26,5 @@ export async function readCredentials(): Promise<Credentials | null> {
 
 /** Reports a 401. A late one, for a token that has since been replaced, changes nothing. */
 export async function reportRefusedToken({ token, ...owner }: Credentials): Promise<void> {
-  if ((await readToken(owner)) === token) await expire(owner);
+  if ((await tokenOf(owner)) === token) await expire(owner);
 }

@@ -12,6 +12,7 @@ import { changeIdentity, loadIdentity } from '@/stores/identity';
 import { changePreferences, loadPreferences } from '@/stores/preferences';
 import { secrets } from '@/testing/fakeSecureStore';
 import { signInAs } from '@/testing/identity';
+import { endSession } from '@/testing/sessions';
 import { saveDeviceSnapshot } from './deviceSnapshots';
 import { saveRun } from './diagnosticRuns';
 import { saveReport } from './feedback';
@@ -19,7 +20,7 @@ import { keepFloorPlan, readFloorPlan } from './floorPlans';
 import { eraseLocalData, readWorkAtRisk } from './localData';
 import { exportLocalData } from './localExport';
 import { saveResult } from './results';
-import { beginSession, endSession, sessionStore } from './sessions';
+import { beginSession, sessionStore } from './sessions';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

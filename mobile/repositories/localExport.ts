@@ -1,4 +1,8 @@
-import { writeJson, writeResultsCsv, writeSamplesCsv } from '@gaugelark/core/export/localExport';
+import {
+  writeAllRecords,
+  writeResultsCsv,
+  writeSamplesCsv,
+} from '@gaugelark/core/export/localExport';
 import { StoredRecords } from '@gaugelark/core/export/storedRecords';
 import moment from 'moment';
 import { keyValueStore } from '@/services/keyValueStore';
@@ -8,7 +12,7 @@ import { loadPreferences } from '@/stores/preferences';
 import { readFloorPlan } from './floorPlans';
 
 const writeEverything: typeof writeResultsCsv = async (stored, append) =>
-  writeJson(stored, append, {
+  writeAllRecords(stored, append, {
     exportedAt: new Date().toISOString(),
     // Settings that cannot be read must not hold the records back.
     settings: await loadPreferences().catch(() => null),

@@ -36,11 +36,6 @@ export async function beginSession(
   return { session, owner };
 }
 
-export function endSession({ session, owner }: OwnedSession): Promise<void> {
-  const endedAt = new Date().toISOString();
-  return sessionStore.save({ ...session, state: 'stopped', endedAt }, owner);
-}
-
 /** Every session that the present user may see, with its counts but not its records. */
 export async function listSessions(): Promise<SessionList> {
   return sessionStore.list(await currentOwner());

@@ -23,7 +23,7 @@ const moveSchema = workOrderSchema.pick({ title: true, status: true }).extend({
   /** The server's reason, once it has said no. Null while the move waits. */
   refusal: z.string().nullable(),
 });
-export type StatusMove = z.infer<typeof moveSchema>;
+type StatusMove = z.infer<typeof moveSchema>;
 
 /** Oldest first. They outlast a sign-out, and go when their owner next signs in. */
 const stored = openDocument<StatusMove[]>(keyValueStore, {

@@ -12,7 +12,7 @@ export function keepToken(owner: Owner, token: string): Promise<void> {
 }
 
 /** The token, only if that very server issued it to that very member. */
-export async function readToken({ memberId, serverUrl }: Owner): Promise<string | null> {
+export async function tokenOf({ memberId, serverUrl }: Owner): Promise<string | null> {
   const kept = decode(await readSecret(NAME), VERSION, keptSchema);
   if (kept.state !== 'ok') return null;
   const { data } = kept;

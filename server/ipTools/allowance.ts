@@ -1,6 +1,6 @@
 import { Refusal } from '../api/refusal';
 
-export interface Quota {
+interface Quota {
   /** Of each of ping, traceroute and DNS, in one period. */
   runs: number;
   scans: number;

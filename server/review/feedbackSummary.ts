@@ -1,5 +1,6 @@
 import { MAX_SUMMARY_AREAS } from '@gaugelark/core/api/review';
 import { centreOf } from '@gaugelark/core/enterprise/areaGrid';
+import { sum } from '@gaugelark/core/statistics';
 import { sql } from 'kysely';
 import type { Handler } from '../api/handler';
 import { inTurn } from '../database/inTurn';
@@ -8,7 +9,7 @@ import { inTurn } from '../database/inTurn';
 const COUNT = sql<number>`cast(count(*) as integer)`.as('count');
 
 function total(rows: { count: number }[]): number {
-  return rows.reduce((sum, { count }) => sum + count, 0);
+  return sum(rows.map(({ count }) => count));
 }
 
 /** It takes a turn so that no sync lands between its counts, which must add up. */

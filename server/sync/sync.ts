@@ -1,5 +1,6 @@
 import { syncEntrySchema, type SyncEntry, type SyncOutcome } from '@gaugelark/core/api/sync';
 import type { Member } from '@gaugelark/core/records/member';
+import { sum } from '@gaugelark/core/statistics';
 import type { Handler } from '../api/handler';
 import { describeProblem } from '../api/refusal';
 import { inTurn } from '../database/inTurn';
@@ -76,7 +77,7 @@ async function store(
   const entries = [...ledger.newest.values()];
   const rows = entries.map((entry) => recordRow(entry, owner));
   const feedback = entries.flatMap(({ kind, record }) => (kind === 'feedback' ? record : []));
-  const bytes = rows.reduce((sum, { json }) => sum + rowBytes(json), 0);
+  const bytes = sum(rows.map(({ json }) => rowBytes(json)));
   await charge(db, call, bytes - ledger.replacedBytes);
   await writeRecords(db, rows);
   await writeFacts(

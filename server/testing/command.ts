@@ -13,7 +13,7 @@ export interface CommandOptions {
 }
 
 /** Starts `gaugelark` as a process of its own. */
-export function spawnCommand(args: string[], { built, env, root = ROOT }: CommandOptions = {}) {
+function spawnCommand(args: string[], { built, env, root = ROOT }: CommandOptions = {}) {
   const entry = built ? ['dist/cli.js'] : ['--import', 'tsx', 'server/cli.ts'];
   const child = spawn(process.execPath, [...entry, ...args], {
     cwd: root,

@@ -22,7 +22,7 @@ export function sessionOf(change: Partial<Session> = {}): Session {
 }
 
 /** Northwards at 11.1 m/s, on LTE. */
-export function placeAt(second: number) {
+function placeAt(second: number) {
   return { lat: Number((48 + second * 0.0001).toFixed(6)), lon: 11.5 };
 }
 

@@ -12,13 +12,14 @@ import { SignInScreen } from '@/features/signIn/SignInScreen';
 import { WorkOrderScreen } from '@/features/workOrders/WorkOrderScreen';
 import { AppEffects } from '@/providers/AppEffects';
 import { callApi } from '@/repositories/api';
-import { beginSession, endSession, listSessions } from '@/repositories/sessions';
+import { beginSession, listSessions } from '@/repositories/sessions';
 import { readStatusMoves } from '@/repositories/statusMoves';
 import { fetchPlan, readPlan } from '@/repositories/workPlan';
 import { setNetwork } from '@/testing/fakeNetwork';
 import { secrets } from '@/testing/fakeSecureStore';
 import { signInAs } from '@/testing/identity';
 import { createWrapper } from '@/testing/render';
+import { endSession } from '@/testing/sessions';
 import { CampaignsScreen } from './CampaignsScreen';
 import { NewCampaignScreen } from './NewCampaignScreen';
 
