@@ -14,8 +14,11 @@ const PROBE_BYTES = 500;
 /** A round trip this much above the quickest idle one shows a queue. */
 const QUEUE_SIGN_MS = 4;
 
-/** BBR keeps a full link's queue empty, except when it tries a higher rate, once in 8 round trips. */
-const QUIET_ROUND_TRIPS = 8;
+/**
+ * BBR keeps a full link's queue empty, except when it tries a higher rate, once in 8 round trips.
+ * Its pause can put that off by 6 more.
+ */
+const QUIET_ROUND_TRIPS = 14;
 const QUIET_PROBES = 3;
 
 /** Times round trips beside a running transfer. Their failure never fails the test. */

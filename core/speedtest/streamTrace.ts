@@ -9,6 +9,9 @@ export const TLS_RECORD_BYTES = 16_384;
 /** On a slow link, whose queue takes longer, repairs go on for up to this many bytes. */
 const REPAIR_BYTES = 8 * TLS_RECORD_BYTES;
 
+/** A stream that has flowed unbroken for this share of the time for repairs holds nothing back. */
+const FLOWING_SHARE = 1 / 3;
+
 /** A stream that stays below this share of its pace across a stall has made nothing up. */
 const CAUGHT_UP_SHARE = 0.85;
 
@@ -47,9 +50,11 @@ export class StreamTrace {
   readonly points: Point[] = [];
   longestGapMs = 0;
   private readonly stalls: Stall[] = [];
-  private readonly repairMs: number;
+  /** The stalls that may yet be made up. */
+  private openStalls: Stall[] = [];
+  private resumed: Point = { atMs: -Infinity, total: 0 };
   private burstStartMs = -Infinity;
-  private resumedAtMs = -Infinity;
+  private readonly repairMs: number;
 
   constructor(private readonly roundTripMs: number) {
     this.repairMs = repairMs(roundTripMs);
@@ -62,7 +67,7 @@ export class StreamTrace {
   /** The time up to which the count is final. Soon after a stall, more may yet be made up. */
   get settledMs(): number {
     const [{ atMs }, waitMs] = [this.last, this.repairMs / 2];
-    return atMs - this.resumedAtMs < waitMs ? atMs - waitMs : atMs;
+    return atMs - this.resumed.atMs < waitMs ? atMs - waitMs : atMs;
   }
 
   add(atMs: number, bytes: number): void {
@@ -70,13 +75,7 @@ export class StreamTrace {
     if (atMs - this.burstStartMs < BURST_MS) this.points.pop();
     else this.startBurst(point);
     this.points.push(point);
-    for (let index = this.stalls.length - 1; index >= 0; index--) {
-      const stall = this.stalls[index]!;
-      const late = atMs - stall.from.atMs > this.repairMs;
-      if (late && point.total - stall.from.total > REPAIR_BYTES) break;
-      const pace = paceOf(stall.from, point);
-      if (pace >= Math.max(stall.leastPace, paceOf(stall.from, stall.to))) stall.to = point;
-    }
+    if (this.openStalls.length > 0) this.makeUp(point);
   }
 
   totalBy(atMs: number): number {
@@ -101,13 +100,27 @@ export class StreamTrace {
     const gapMs = point.atMs - this.last.atMs;
     this.longestGapMs = Math.max(this.longestGapMs, gapMs);
     // A repair takes over a round trip. The gaps of TCP's ramp take less.
-    if (gapMs < this.roundTripMs + BURST_MS) return;
+    if (gapMs <= Math.max(this.roundTripMs, 2 * BURST_MS)) return;
     // On a slow stream, the wait for one record is no stall either.
     const pace = this.recentPace();
-    if (pace === null ? gapMs < 3 * this.roundTripMs : gapMs * pace < 1.5 * TLS_RECORD_BYTES)
-      return;
-    this.stalls.push({ from: this.last, to: point, leastPace: CAUGHT_UP_SHARE * (pace ?? 0) });
-    this.resumedAtMs = point.atMs;
+    const usualGapMs = pace === null ? 3 * this.roundTripMs : (1.5 * TLS_RECORD_BYTES) / pace;
+    if (gapMs < usualGapMs) return;
+    const stall = { from: this.last, to: point, leastPace: CAUGHT_UP_SHARE * (pace ?? 0) };
+    this.stalls.push(stall);
+    this.openStalls.push(stall);
+    this.resumed = point;
+  }
+
+  private makeUp(point: Point): void {
+    const isPast = (from: Point, limitMs: number): boolean =>
+      point.atMs - from.atMs > limitMs && point.total - from.total > REPAIR_BYTES;
+    this.openStalls = isPast(this.resumed, FLOWING_SHARE * this.repairMs)
+      ? []
+      : this.openStalls.filter(({ from }) => !isPast(from, this.repairMs));
+    for (const stall of this.openStalls) {
+      const pace = paceOf(stall.from, point);
+      if (pace >= Math.max(stall.leastPace, paceOf(stall.from, stall.to))) stall.to = point;
+    }
   }
 
   private recentPace(): number | null {
