@@ -10,7 +10,7 @@ export const TLS_RECORD_BYTES = 16_384;
 const REPAIR_BYTES = 8 * TLS_RECORD_BYTES;
 
 /** A stream that has flowed unbroken for this share of the time for repairs holds nothing back. */
-const FLOWING_SHARE = 1 / 3;
+const FLOWING_SHARE = 0.25;
 
 /** A stream that stays below this share of its pace across a stall has made nothing up. */
 const CAUGHT_UP_SHARE = 0.85;
