@@ -15,7 +15,7 @@ const layerZones = APP_LAYERS.slice(1).map((layer, index) => ({
 const zones = [
   ...layerZones,
   { target: 'mobile/app', from: ['mobile/repositories', 'mobile/services'] },
-  { target: 'mobile/components', from: ['mobile/repositories'] },
+  { target: 'mobile/components', from: ['mobile/repositories'], except: ['./callFailure.ts'] },
   { target: 'mobile/stores', from: ['mobile/app', 'mobile/features', 'mobile/components'] },
   { target: 'mobile/services', from: ['mobile/stores'] },
   { target: 'core', from: ['mobile', 'server'] },

@@ -1,28 +1,44 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { guardPageExit } from '@/services/pageExit';
 import { ConfirmDialog } from './ConfirmDialog';
 
-/** Asks before the screen is left with something typed, by button, gesture or the system's back. */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement {
+interface DiscardGuardProps {
+  unsaved: boolean;
+  /** By default the question is about typed text. */
+  words?: { title: string; message: string; confirm: string; keep: string };
+}
+
+/** Asks before the screen is left with something unsaved, by button, gesture, system or browser. */
+export function DiscardGuard({ unsaved, words }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
+  const { title, message, confirm, keep } = words ?? t('discard', { returnObjects: true });
   const navigation = useNavigation();
-  const [held, setHeld] = useState<NavigationAction | null>(null);
-  usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
-  const leave = (): void => {
+  const [held, setHeld] = useState<{ leave: () => void } | null>(null);
+  usePreventRemove(unsaved, ({ data }) =>
+    setHeld({ leave: () => navigation.dispatch(data.action) }),
+  );
+  useFocusEffect(
+    useCallback(
+      () => (unsaved ? guardPageExit((leave) => setHeld({ leave })) : undefined),
+      [unsaved],
+    ),
+  );
+  const discard = (): void => {
     setHeld(null);
-    if (held) navigation.dispatch(held);
+    held?.leave();
   };
   return (
     <ConfirmDialog
       destructive
       visible={held !== null}
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.keep')}
-      onConfirm={leave}
+      title={title}
+      message={message}
+      confirmLabel={confirm}
+      cancelLabel={keep}
+      onConfirm={discard}
       onCancel={() => setHeld(null)}
     />
   );

@@ -4,23 +4,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionDialog } from '@/components/ui/ActionDialog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { ActionDialog } from '@/features/signIn/ActionDialog';
 import { useMembership } from '@/features/signIn/membership';
 import { deleteCampaign } from '@/repositories/campaigns';
 import { showToast } from '@/services/toast';
 import { writeDay } from './days';
-import { MissingItem } from './MissingItem';
 import { SequenceSummary } from './SequenceSummary';
 import { useWork } from './useWork';
 import { useWorkChange } from './useWorkChange';
 import { orderRows, section, WorkList } from './WorkList';
-import { WorkNotices } from './WorkView';
+import { MissingWork, WorkNotices } from './WorkView';
 
 export function CampaignScreen(): ReactElement {
   const { t } = useTranslation('campaigns');
@@ -62,7 +61,7 @@ export function CampaignScreen(): ReactElement {
           <Facts campaign={campaign} />
         </WorkList>
       ) : (
-        !asking && !removal.isSuccess && <MissingItem work={work} title={t('missing.campaign')} />
+        !asking && !removal.isSuccess && <MissingWork work={work} title={t('missing.campaign')} />
       )}
       <ActionDialog
         destructive

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LITERAL, SchemaField } from '@/features/signIn/SchemaField';
+import { LITERAL, SchemaField } from '@/components/ui/SchemaField';
 import { readTypedDay, writeDay } from './days';
 
 interface DayFieldProps<Values extends FieldValues, Parsed> {

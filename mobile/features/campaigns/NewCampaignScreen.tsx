@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { SchemaField } from '@/components/ui/SchemaField';
 import { useMembership } from '@/features/signIn/membership';
-import { SchemaField } from '@/features/signIn/SchemaField';
 import { createCampaign } from '@/repositories/campaigns';
 import { campaignFormSchema, sequenceValues } from './campaignForm';
 import { DayField } from './DayField';
-import { FormScreen } from './FormScreen';
 import { SequenceEditor } from './SequenceEditor';
 import { useWorkChange } from './useWorkChange';
 

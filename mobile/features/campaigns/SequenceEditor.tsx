@@ -16,11 +16,11 @@ import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { LITERAL, SchemaField } from '@/components/ui/SchemaField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Tabs } from '@/components/ui/Tabs';
 import { Text } from '@/components/ui/Text';
-import { LITERAL, SchemaField } from '@/features/signIn/SchemaField';
 import { sequenceValues, takesHost, type CampaignForm } from './campaignForm';
 
 const NEW_STEP = { type: 'ping', durationS: '10', target: '' } as const;

@@ -1,11 +1,11 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallNotice, ExpiredNotice } from '@/components/ui/CallNotice';
 import { FailureView } from '@/components/ui/FailureView';
-import { IconButton } from '@/components/ui/IconButton';
+import { MissingItem } from '@/components/ui/MissingItem';
 import { Notice } from '@/components/ui/Notice';
+import { ReloadButton } from '@/components/ui/ReloadButton';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { CallNotice, ExpiredNotice } from '@/features/signIn/CallNotice';
 import { useMembership } from '@/features/signIn/membership';
 import { useFormat } from '@/features/units/useFormat';
 import { failedAs } from '@/repositories/callFailure';
@@ -14,13 +14,12 @@ import type { WorkQuery } from './useWork';
 import { useWorkChange } from './useWorkChange';
 
 export function RefreshButton({ work }: { work: WorkQuery }): ReactElement {
-  const { t } = useTranslation('campaigns');
   const [busy, setBusy] = useState(false);
-  const refresh = (): void => {
+  const refetch = (): void => {
     setBusy(true);
     void work.refresh().finally(() => setBusy(false));
   };
-  return <IconButton icon={RefreshCw} label={t('refresh')} disabled={busy} onPress={refresh} />;
+  return <ReloadButton query={{ isFetching: busy, refetch }} />;
 }
 
 /** What a screen shows before this device holds a copy of the lists. */
@@ -29,6 +28,20 @@ export function NoWorkYet({ work }: { work: WorkQuery }): ReactElement {
   if (expired) return <ExpiredNotice />;
   if (!work.error) return <Skeleton />;
   return <FailureView message={work.error.message} onRetry={() => void work.refresh()} />;
+}
+
+/** Stands in for a campaign or order that the lists lack. The server has its say first. */
+export function MissingWork({ work, title }: { work: WorkQuery; title: string }): ReactElement {
+  const { t } = useTranslation('campaigns');
+  if (!work.data) return <NoWorkYet work={work} />;
+  if (work.checking) return <Skeleton />;
+  const way = { label: t('missing.action'), href: '/campaigns' } as const;
+  return (
+    <>
+      <WorkNotices work={work} />
+      <MissingItem title={title} message={t('missing.message')} way={way} />
+    </>
+  );
 }
 
 /** Says when the lists are an old copy, and reports moves that the server refused later. */

@@ -1,9 +1,9 @@
 import type { Session } from '@gaugelark/core/records/session';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { pauseDrive, resumeDrive, stopDrive, type DriveRefusal } from '@/repositories/drives';
 
 export type DriveAction = () => Promise<DriveRefusal | null | void>;
@@ -15,13 +15,8 @@ interface DriveControlsProps {
 
 export function DriveControls({ state, act }: DriveControlsProps): ReactElement {
   const { t } = useTranslation('drive');
-  const [asking, setAsking] = useState(false);
   const running = state === 'running';
   const ending = state === 'stopped';
-  const stop = (): void => {
-    setAsking(false);
-    act(stopDrive);
-  };
   return (
     <View className="flex-row gap-2">
       <Button
@@ -32,14 +27,14 @@ export function DriveControls({ state, act }: DriveControlsProps): ReactElement 
         disabled={ending}
         onPress={() => act(running ? pauseDrive : resumeDrive)}
       />
-      <Button pill grow label={t('stop')} busy={ending} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        visible={asking}
-        title={t('stopDialog.title')}
+      <ConfirmButton
+        pill
+        grow
+        label={t('stop')}
+        busy={ending}
+        question={t('stopDialog.title')}
         message={t('stopDialog.message')}
-        confirmLabel={t('stop')}
-        onConfirm={stop}
-        onCancel={() => setAsking(false)}
+        onConfirm={() => act(stopDrive)}
       />
     </View>
   );

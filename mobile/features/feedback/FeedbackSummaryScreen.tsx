@@ -1,15 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { IconButton } from '@/components/ui/IconButton';
-import { QueryView } from '@/components/ui/QueryView';
+import { ReloadButton } from '@/components/ui/ReloadButton';
 import { Screen } from '@/components/ui/Screen';
 import { queryKeys } from '@/features/queryKeys';
-import { ExpiredNotice } from '@/features/signIn/CallNotice';
 import { useMembership } from '@/features/signIn/membership';
+import { ServerView } from '@/features/signIn/ServerView';
 import { fetchFeedbackSummary } from '@/repositories/feedbackSummary';
 import { SummaryView } from './SummaryView';
 
@@ -20,33 +18,17 @@ export function FeedbackSummaryScreen(): ReactElement {
     queryKey: queryKeys.feedbackSummary(owner, expired),
     queryFn: ({ signal }) => fetchFeedbackSummary(owner, signal),
   });
-  const refresh = (): void => void query.refetch();
   return (
-    <Screen
-      title={t('title')}
-      subtitle={orgName}
-      actions={
-        <IconButton
-          icon={RefreshCw}
-          label={t('refresh')}
-          disabled={query.isFetching}
-          onPress={refresh}
-        />
-      }
-    >
-      {expired ? (
-        <ExpiredNotice />
-      ) : (
-        <QueryView query={query}>
-          {(summary) =>
-            summary.total > 0 ? (
-              <SummaryView summary={summary} />
-            ) : (
-              <EmptyView icon={Flag} title={t('empty.title')} message={t('empty.message')} />
-            )
-          }
-        </QueryView>
-      )}
+    <Screen title={t('title')} subtitle={orgName} actions={<ReloadButton query={query} />}>
+      <ServerView query={query}>
+        {(summary) =>
+          summary.total > 0 ? (
+            <SummaryView summary={summary} />
+          ) : (
+            <EmptyView icon={Flag} title={t('empty.title')} message={t('empty.message')} />
+          )
+        }
+      </ServerView>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 
 interface WalkControlsProps {
   pointCount: number;
@@ -16,11 +16,6 @@ interface WalkControlsProps {
 export function WalkControls(props: WalkControlsProps): ReactElement {
   const { pointCount, disabled, onUndo, onFinish, onDiscard } = props;
   const { t } = useTranslation('inBuilding');
-  const [asking, setAsking] = useState(false);
-  const finish = (): void => {
-    setAsking(false);
-    onFinish();
-  };
   if (pointCount === 0) {
     const label = t('live.discard');
     return <Button pill variant="outline" label={label} disabled={disabled} onPress={onDiscard} />;
@@ -35,20 +30,14 @@ export function WalkControls(props: WalkControlsProps): ReactElement {
         disabled={disabled}
         onPress={onUndo}
       />
-      <Button
+      <ConfirmButton
         pill
         grow
         label={t('finish.action')}
         disabled={disabled}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        visible={asking}
-        title={t('finish.title')}
+        question={t('finish.title')}
         message={t('finish.message')}
-        confirmLabel={t('finish.action')}
-        onConfirm={finish}
-        onCancel={() => setAsking(false)}
+        onConfirm={onFinish}
       />
     </View>
   );

@@ -1,26 +1,21 @@
 import type { StoredSession } from '@gaugelark/core/storage/sessionStore';
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView } from '@/components/ui/EmptyView';
+import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
 import { SessionExport } from '@/features/sessions/SessionExport';
 import { SessionView } from '@/features/sessions/SessionView';
-import { UploadNotice } from '@/features/sessions/UploadNotice';
-import { UploadAction } from '@/features/sync/UploadAction';
-import { useFormat } from '@/features/units/useFormat';
-import { LossNotices } from './LossNotices';
+import { StoredSessionScreen } from '@/features/sessions/StoredSessionScreen';
 import { usePlanUri, useStoredWalk } from './queries';
 
 function Summary({ walk }: { walk: StoredSession }): ReactElement {
+  const { t } = useTranslation('inBuilding');
   return (
     <QueryView query={usePlanUri(walk.session.id)}>
       {(planUri) => (
         <>
-          <UploadNotice overview={walk} />
-          <LossNotices planUri={planUri} lostCount={walk.lostCount} />
+          {planUri === null && <Notice tone="caution" message={t('planMissing')} />}
           <SessionView records={walk} planUri={planUri}>
             <SessionExport records={walk} />
           </SessionView>
@@ -31,24 +26,15 @@ function Summary({ walk }: { walk: StoredSession }): ReactElement {
 }
 
 export function WalkSummaryScreen(): ReactElement {
-  const { t } = useTranslation(['inBuilding', 'drive']);
-  const format = useFormat();
+  const { t } = useTranslation('inBuilding');
   const query = useStoredWalk(useLocalSearchParams<{ id: string }>().id);
-  const stored = query.data;
-  const missing = (
-    <EmptyView
-      icon={SearchX}
-      title={t('summary.missing')}
-      message={t('drive:summary.missingHelp')}
-    />
-  );
   return (
-    <Screen
+    <StoredSessionScreen
       title={t('summary.title')}
-      subtitle={stored ? format.time(stored.session.startedAt) : undefined}
-      footer={stored && <UploadAction overview={stored} />}
+      missingTitle={t('summary.missing')}
+      query={query}
     >
-      <QueryView query={query}>{(walk) => (walk ? <Summary walk={walk} /> : missing)}</QueryView>
-    </Screen>
+      {(walk) => <Summary walk={walk} />}
+    </StoredSessionScreen>
   );
 }

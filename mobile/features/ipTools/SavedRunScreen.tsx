@@ -1,11 +1,10 @@
 import type { DiagnosticRun } from '@gaugelark/core/records/diagnosticRun';
 import { useLocalSearchParams } from 'expo-router';
-import Terminal from 'lucide-react-native/icons/terminal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { EmptyView } from '@/components/ui/EmptyView';
+import { MissingItem } from '@/components/ui/MissingItem';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useFormat } from '@/features/units/useFormat';
@@ -26,11 +25,7 @@ export function SavedRunScreen(): ReactElement {
               <RunDetails run={run} />
             </>
           ) : (
-            <EmptyView
-              icon={Terminal}
-              title={t('detail.missingTitle')}
-              message={t('detail.missingMessage')}
-            />
+            <MissingItem title={t('detail.missingTitle')} message={t('detail.missingMessage')} />
           )
         }
       </QueryView>

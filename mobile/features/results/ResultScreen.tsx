@@ -1,13 +1,12 @@
 import type { TestResult } from '@gaugelark/core/records/testResult';
 import { router, useLocalSearchParams } from 'expo-router';
 import GaugeIcon from 'lucide-react-native/icons/gauge';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SpeedCurves } from '@/components/charts/SpeedCurves';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyView } from '@/components/ui/EmptyView';
+import { MissingItem } from '@/components/ui/MissingItem';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -83,9 +82,6 @@ function ResultBody({ result }: { result: TestResult }): ReactElement {
 
 function Missing(): ReactElement {
   const { t } = useTranslation('result');
-  return (
-    <EmptyView icon={SearchX} title={t('missing.title')} message={t('missing.message')}>
-      <Button label={t('missing.history')} onPress={() => router.dismissTo('/history')} />
-    </EmptyView>
-  );
+  const way = { label: t('missing.history'), href: '/history' } as const;
+  return <MissingItem title={t('missing.title')} message={t('missing.message')} way={way} />;
 }

@@ -6,15 +6,15 @@ import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { Notice } from '@/components/ui/Notice';
+import { ReloadButton } from '@/components/ui/ReloadButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SessionExport } from '@/features/sessions/SessionExport';
 import { SessionView } from '@/features/sessions/SessionView';
+import { ServerView } from '@/features/signIn/ServerView';
 import { useFormat } from '@/features/units/useFormat';
 import type { ReviewedSession, SampleProgress } from '@/repositories/review';
 import { useReviewedSession } from './queries';
-import { ReloadButton } from './ReloadButton';
-import { ServerView } from './ServerView';
 
 export function SessionScreen(): ReactElement {
   const { t } = useTranslation('review');

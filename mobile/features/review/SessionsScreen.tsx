@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { List } from '@/components/ui/List';
+import { ReloadButton } from '@/components/ui/ReloadButton';
 import { Screen } from '@/components/ui/Screen';
 import { useMembership } from '@/features/signIn/membership';
+import { ServerView } from '@/features/signIn/ServerView';
 import { useUploadedSessions } from './queries';
-import { ReloadButton } from './ReloadButton';
-import { ServerView } from './ServerView';
 import { OlderSessions, SessionCard } from './SessionCard';
 
 export function SessionsScreen(): ReactElement {

@@ -14,17 +14,20 @@ export function SessionFiguresCard({ records }: { records: SessionRecords }): Re
     () => figuresOf(records),
     [records],
   );
+  const stepRows = [
+    ['latency', medianLatencyMs === null ? null : format.milliseconds(medianLatencyMs).text],
+    ['steps', `${steps.length}`],
+    ['failed', `${figures.failedCount}`],
+    ['unanswered', `${figures.unansweredCount}`],
+    ['refused', `${figures.refusedCount}`],
+  ] as const;
   // A row that does not apply to this kind of session is left out.
   const rows = [
     ['duration', format.duration(figures.durationMs)],
     ['distance', session.distanceM === null ? undefined : format.distance(session.distanceM).text],
     [session.kind === 'inbuilding' ? 'points' : 'samples', `${samples.length}`],
     ['rsrp', medianRsrp === null ? null : t('dBm', { level: `${medianRsrp}`.replace('-', '−') })],
-    ['latency', medianLatencyMs === null ? null : format.milliseconds(medianLatencyMs).text],
-    ['steps', `${steps.length}`],
-    ['failed', `${figures.failedCount}`],
-    ['unanswered', `${figures.unansweredCount}`],
-    ['refused', `${figures.refusedCount}`],
+    ...(session.kind === 'engineering' ? [] : stepRows),
     ['outages', outageCount?.toString()],
     ['gaps', gapMs === null ? undefined : format.duration(gapMs)],
   ] as const;

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { CallNotice } from '@/components/ui/CallNotice';
 import { Card } from '@/components/ui/Card';
+import { LITERAL, SchemaField } from '@/components/ui/SchemaField';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/services/toast';
-import { CallNotice } from './CallNotice';
 import { useRequestCode, useSignIn } from './queries';
-import { LITERAL, SchemaField } from './SchemaField';
 
 export interface CodeRequest extends CallReply<'requestCode'> {
   serverUrl: string;

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { CallNotice } from '@/components/ui/CallNotice';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { LITERAL, SchemaField } from '@/components/ui/SchemaField';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { CallNotice } from './CallNotice';
 import type { CodeRequest } from './CodeStep';
 import { useRequestCode } from './queries';
-import { LITERAL, SchemaField } from './SchemaField';
 
 interface EmailStepProps {
   serverUrl: string;

@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { Notice } from '@/components/ui/Notice';
 import { useDrive } from '@/stores/drive';
@@ -9,32 +8,21 @@ import { useUnsentCount } from './queries';
 
 export function SignOutButton({ onConfirm }: { onConfirm: () => void }): ReactElement {
   const { t } = useTranslation('signIn');
-  const [asking, setAsking] = useState(false);
   // An open drive would go on recording, in plain view, under a member who has left.
   const driving = useDrive(({ status }) => status !== null);
-  const confirm = (): void => {
-    setAsking(false);
-    onConfirm();
-  };
   return (
     <>
-      <Button
+      <ConfirmButton
         variant="outline"
         label={t('account.signOut')}
         disabled={driving}
-        onPress={() => setAsking(true)}
-      />
-      {driving && <FieldNote hint={t('account.recording')} />}
-      <ConfirmDialog
-        visible={asking}
-        title={t('account.question')}
+        question={t('account.question')}
         message={t('account.effect')}
-        confirmLabel={t('account.signOut')}
-        onConfirm={confirm}
-        onCancel={() => setAsking(false)}
+        onConfirm={onConfirm}
       >
         <UnsentWarning />
-      </ConfirmDialog>
+      </ConfirmButton>
+      {driving && <FieldNote hint={t('account.recording')} />}
     </>
   );
 }

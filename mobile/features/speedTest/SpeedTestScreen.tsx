@@ -1,7 +1,7 @@
 import { isLoopbackUrl } from '@gaugelark/core/address/serverAddress';
 import ServerIcon from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -58,7 +58,7 @@ export function SpeedTestScreen(): ReactElement {
 }
 
 function TestBody({ test, sameDevice }: { test: SpeedTest; sameDevice: boolean }): ReactElement {
-  const { t, i18n } = useTranslation('speedTest');
+  const { t } = useTranslation('speedTest');
   const { state, live } = test;
   if (state.status === 'failed') return <TestFailureView failure={state.failure} />;
   if (state.status === 'unsaved') {
@@ -69,10 +69,7 @@ function TestBody({ test, sameDevice }: { test: SpeedTest; sameDevice: boolean }
           <ResultFigures result={state.result} />
         </Card>
         <ResultNotices result={state.result} />
-        {/* The guard takes its words from the default namespace, where they are about typing. */}
-        <I18nextProvider i18n={i18n} defaultNS="speedTest">
-          <DiscardGuard unsaved />
-        </I18nextProvider>
+        <DiscardGuard unsaved words={t('discard', { returnObjects: true })} />
       </>
     );
   }

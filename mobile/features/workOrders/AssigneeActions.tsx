@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { CallNotice } from '@/features/signIn/CallNotice';
+import { CallNotice } from '@/components/ui/CallNotice';
 import type { LocalOrder } from '@/repositories/workOrders';
 import { FinishButton } from './FinishButton';
 import { useMove } from './useMove';

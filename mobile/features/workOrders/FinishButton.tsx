@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionDialog } from '@/components/ui/ActionDialog';
 import { Button } from '@/components/ui/Button';
-import { ActionDialog } from '@/features/signIn/ActionDialog';
 import type { LocalOrder } from '@/repositories/workOrders';
 import { useMove } from './useMove';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallNotice } from '@/components/ui/CallNotice';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useWorkChange } from '@/features/campaigns/useWorkChange';
-import { CallNotice } from '@/features/signIn/CallNotice';
 import { assignOrder, type LocalOrder } from '@/repositories/workOrders';
 import { showToast } from '@/services/toast';
 import { AssigneeField } from './AssigneeField';

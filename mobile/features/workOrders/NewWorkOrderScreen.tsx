@@ -6,12 +6,12 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { SchemaField } from '@/components/ui/SchemaField';
 import { DayField } from '@/features/campaigns/DayField';
-import { FormScreen } from '@/features/campaigns/FormScreen';
 import { typedDaySchema } from '@/features/campaigns/typedDaySchema';
 import { useWork } from '@/features/campaigns/useWork';
 import { useWorkChange } from '@/features/campaigns/useWorkChange';
-import { SchemaField } from '@/features/signIn/SchemaField';
 import { createOrder } from '@/repositories/workOrders';
 import { AssigneeField } from './AssigneeField';
 

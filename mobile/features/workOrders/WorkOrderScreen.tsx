@@ -10,10 +10,9 @@ import { FieldNote } from '@/components/ui/FieldNote';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { writeDay } from '@/features/campaigns/days';
-import { MissingItem } from '@/features/campaigns/MissingItem';
 import { SequenceSummary } from '@/features/campaigns/SequenceSummary';
 import { useWork } from '@/features/campaigns/useWork';
-import { RefreshButton, WorkNotices } from '@/features/campaigns/WorkView';
+import { MissingWork, RefreshButton, WorkNotices } from '@/features/campaigns/WorkView';
 import { OrderSessions } from '@/features/review/OrderSessions';
 import { useUploadedSessions } from '@/features/review/queries';
 import { useMembership } from '@/features/signIn/membership';
@@ -50,7 +49,7 @@ export function WorkOrderScreen(): ReactElement {
           <OrderSessions query={sessions} />
         </>
       ) : (
-        <MissingItem work={work} title={t('missing')} />
+        <MissingWork work={work} title={t('missing')} />
       )}
     </Screen>
   );

@@ -1,6 +1,5 @@
 export default {
   title: 'Campaigns',
-  refresh: 'Refresh',
   offline: 'No connection',
   notRefreshed: 'Could not refresh',
   lastCopy: 'This is the last copy ({{time}}).',
@@ -41,7 +40,6 @@ export default {
     startDate: 'Start date',
     endDate: 'End date',
     submit: 'Create campaign',
-    checkFields: 'Correct the marked fields first.',
   },
   days: {
     hint: 'Such as 31 Jan 2030 or 2030-01-31',

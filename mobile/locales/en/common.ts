@@ -5,6 +5,8 @@ export default {
   cancel: 'Cancel',
   close: 'Close',
   retry: 'Retry',
+  refresh: 'Refresh',
+  showOlder: 'Show older',
   loading: 'Loading',
   choose: 'Choose',
   labelled: '{{label}}: {{value}}',
@@ -13,6 +15,7 @@ export default {
   notAvailable: 'Not available on this device',
   loadFailed: 'This could not be loaded',
   refreshFailed: 'This could not be refreshed, so it may be out of date.',
+  checkFields: 'Correct the marked fields first.',
   discard: {
     title: 'Discard what you typed?',
     message: 'It has not been saved.',

@@ -11,7 +11,6 @@ export default {
       'One tap records your route and the network every second, and runs a test sequence, for up to 4 hours.',
   },
   earlier: 'Earlier drives',
-  older: 'Older drives',
   row_one: '{{distance}} · {{count}} sample',
   row_other: '{{distance}} · {{count}} samples',
   unread_one: '{{count}} session could not be read.',

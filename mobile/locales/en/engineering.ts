@@ -43,18 +43,13 @@ export default {
     storeAdvice: '{{reason}} Free some storage before you leave this screen.',
   },
   earlier: {
-    title: 'Recordings',
-    none: 'No recordings yet.',
+    title: 'Earlier recordings',
     samples_one: '{{count}} sample',
     samples_other: '{{count}} samples',
-    older: 'Show Older',
-    unread_one: '{{count}} session could not be read and is not listed.',
-    unread_other: '{{count}} sessions could not be read and are not listed.',
   },
   saved: {
     title: 'Signal Recording',
     missing: 'This recording is not on this device',
-    missingHelp: 'It was deleted, or it belongs to another member.',
   },
   test: {
     title: 'Speed test',

@@ -1,6 +1,5 @@
 export default {
   title: 'Feedback Summary',
-  refresh: 'Refresh',
   reports: 'Reports',
   automatic: 'Automatic events',
   explanation:

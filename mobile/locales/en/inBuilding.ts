@@ -60,6 +60,6 @@ export default {
     title: 'Finish this test?',
     message: 'Points cannot be added or undone afterwards.',
   },
-  earlier: { title: 'Earlier tests', open: 'Not finished', more: 'Show older tests' },
+  earlier: { title: 'Earlier tests', open: 'Not finished' },
   summary: { title: 'In-Building Summary', missing: 'This test is not on this device' },
 } as const;

@@ -1,6 +1,5 @@
 export default {
   title: 'Sessions',
-  refresh: 'Refresh',
   older: 'Older sessions',
   olderFailed: 'Older sessions could not be loaded. Retry',
   ofOrder: 'Uploaded sessions',

@@ -1,8 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { CallNotice } from './CallNotice';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface ActionDialogProps extends Omit<ComponentProps<typeof ConfirmDialog>, 'busy'> {
   action: Pick<UseMutationResult, 'isPending' | 'error' | 'reset'>;

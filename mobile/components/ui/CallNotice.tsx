@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui/Notice';
 import { failedAs } from '@/repositories/callFailure';
 import { useIdentity } from '@/stores/identity';
+import { Notice } from './Notice';
 
 export function ExpiredNotice(): ReactElement {
   const { t } = useTranslation('signIn');

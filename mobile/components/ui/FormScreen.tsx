@@ -4,12 +4,12 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
-import { FieldNote } from '@/components/ui/FieldNote';
-import { Screen } from '@/components/ui/Screen';
-import { CallNotice } from '@/features/signIn/CallNotice';
 import { newId } from '@/services/ids';
+import { Button } from './Button';
+import { CallNotice } from './CallNotice';
+import { DiscardGuard } from './DiscardGuard';
+import { FieldNote } from './FieldNote';
+import { Screen } from './Screen';
 
 interface FormScreenProps<Values extends FieldValues, Draft, Saved> extends PropsWithChildren {
   title: string;
@@ -30,7 +30,7 @@ export function FormScreen<Values extends FieldValues, Draft, Saved>({
   children,
   ...header
 }: FormScreenProps<Values, Draft, Saved>): ReactElement {
-  const { t } = useTranslation('campaigns');
+  const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
   // The same for every try, so that one whose reply was lost is not created twice.
   const [id] = useState(newId);
@@ -44,7 +44,7 @@ export function FormScreen<Values extends FieldValues, Draft, Saved>({
       {...header}
       footer={
         <>
-          {Object.keys(errors).length > 0 && <FieldNote error={t('form.checkFields')} />}
+          {Object.keys(errors).length > 0 && <FieldNote error={t('checkFields')} />}
           <CallNotice error={save.error} />
           <Button
             pill

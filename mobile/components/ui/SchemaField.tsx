@@ -2,7 +2,7 @@ import { ruleOf } from '@gaugelark/core/records/fieldRules';
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from './TextField';
 
 /** For addresses, hosts, dates and codes, which a keyboard should leave as they are typed. */
 export const LITERAL = { autoCapitalize: 'none', autoCorrect: false } as const;
