@@ -92,6 +92,19 @@ it("sends all of one member's work and nobody else's, once, and keeps the local 
   expect((await phone.survey(OTHER)).waitingCount).toBe(9);
 });
 
+it('tells the server that a session has ended only with its last rows', async () => {
+  await record('long', 2500, { state: 'running', endedAt: null });
+  const stopped = sessionOf({ id: 'long', state: 'stopped', endedAt: instantAt(9) });
+  await phone.outbox.sessions.save(stopped, MEMBER);
+  await phone.round();
+  const sent = phone.calls
+    .flatMap(({ records }) => records)
+    .filter(({ kind }) => kind === 'session');
+  const part = { revision: 1, record: { state: 'paused', endedAt: null } };
+  expect(sent).toMatchObject([part, part, { revision: 2, record: stopped }]);
+  expect(await stateOf('long')).toBe('uploaded');
+});
+
 it('holds back a diagnostic run and a building until they end, and sends a drive as it goes', async () => {
   await record('floor', 3, { ...INDOORS, state: 'running', endedAt: null });
   await record('drive', 4, { state: 'running', endedAt: null });

@@ -16,6 +16,20 @@ function entriesOf({ session, samples, steps, receipt }: UnsentBatch): SyncEntry
   ];
 }
 
+/**
+ * An ended session travels as a paused one, a revision earlier, until its last rows go. Otherwise a
+ * manager would take a part of the track for the whole.
+ */
+function asUnfinished(batch: UnsentBatch): UnsentBatch {
+  const { session, receipt } = batch;
+  if (!hasEnded(session) || receipt.revision === 1) return batch;
+  return {
+    ...batch,
+    session: { ...session, state: 'paused', endedAt: null },
+    receipt: { ...receipt, revision: receipt.revision - 1 },
+  };
+}
+
 function refusePart(
   { outbox, owner }: SyncRig,
   sessionId: string,
@@ -47,9 +61,11 @@ export async function sendRows(
     if (!batch) break;
     const rowCount = batch.samples.length + batch.steps.length;
     if (rowCount === 0 && batch.receipt.revision === last?.revision) break;
-    await sendBatch(rig, batch);
-    last = batch.receipt;
     left -= Math.max(1, rowCount);
+    // The session itself is one of the count.
+    const sent = rowCount > 0 && left > 1 ? asUnfinished(batch) : batch;
+    await sendBatch(rig, sent);
+    last = sent.receipt;
   }
   return last;
 }
