@@ -8,11 +8,11 @@ test('Engineering Mode keeps its settings, and a recording that a reload cut off
   await page.goto('/engineering');
   await button(page, 'Open Settings').click();
   await page.getByRole('switch', { name: 'Engineering Mode' }).click();
-  await button(page, 'Turn On').click();
+  await button(page, 'Turn on').click();
   await button(page, 'Open Engineering Mode').click();
   await button(page, 'Threads: Automatic').click();
   await page.getByRole('radio', { name: '2 threads' }).click();
-  await button(page, 'Start Recording').click();
+  await button(page, 'Start recording').click();
   await expect(page.getByTestId('recording-status')).toHaveText(/Recording · \d+ samples/);
   await expectAccessible(page);
 

@@ -23,7 +23,7 @@ test('a report is checked, kept on the device, shared and exported', async ({ pa
   await button(page, 'Report Problem').click();
   await expect(page.getByTestId('destination-note')).toContainText('stays on this device');
   await page.getByLabel('Details').fill('📶'.repeat(501));
-  await button(page, 'Save Report').click();
+  await button(page, 'Save report').click();
   await expect(page.getByText('Choose what went wrong.')).toBeVisible();
   await expect(page.getByText('501 of 500 characters. Shorten it')).toBeVisible();
   await expectAccessible(page);
@@ -33,7 +33,7 @@ test('a report is checked, kept on the device, shared and exported', async ({ pa
   const text = '📶'.repeat(500);
   await saveReport(page, ` ${text}\n`);
   await expectAccessible(page);
-  await button(page, 'Share Report').click();
+  await button(page, 'Share report').click();
   await expect(page.getByText('Summary copied')).toBeVisible();
   const shared = await page.evaluate(() => navigator.clipboard.readText());
   expect(shared).toMatch(/Slow data\n(📶){500}\n.*Download 48\.3 Mbps/u);

@@ -97,7 +97,7 @@ test('every screen keeps to its server, and personal records never leave', async
     await page.goto('/report');
     await button(page, /^What went wrong/).click();
     await page.getByRole('radio', { name: 'No signal' }).click();
-    await button(page, 'Save Report').click();
+    await button(page, 'Save report').click();
     await expect.poll(() => org.manager.call('feedbackSummary')).toMatchObject({ total: 1 });
     const uploads = calls.filter((call) => /\/sync|floor-plan/.test(call.url()));
     expect(uploads.flatMap((upload) => upload.postDataJSON().records)).toMatchObject([

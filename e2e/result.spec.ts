@@ -30,7 +30,7 @@ test('a result outlasts a reload, is shared as previewed, and is deleted', async
     await page.getByRole('switch', { name: 'Include location' }).click();
     await expect(preview).toContainText('Location: 50.1109, 8.6821');
     const shown = await preview.innerText();
-    await button(page, 'Share Summary').click();
+    await button(page, 'Share summary').click();
     await expect(page.getByText('Summary copied')).toBeVisible();
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(shown);
   });

@@ -22,7 +22,7 @@ async function testAndShare(page: Page) {
   await button(page, 'Share').click();
   await page.getByRole('switch', { name: 'Include location' }).click();
   await expect(page.getByTestId('share-preview')).toContainText('48.1235');
-  await button(page, 'Share Summary').click();
+  await button(page, 'Share summary').click();
   await expect(page.getByText('Summary copied')).toBeVisible();
   await page.goto('/speed-test?start=1');
   await finishedResult(page);
@@ -57,9 +57,9 @@ async function recordSignal(page: Page) {
   await page.getByRole('switch', { name: 'Engineering Mode' }).click();
   await confirm(page);
   await button(page, 'Open Engineering Mode').click();
-  await button(page, 'Start Recording').click();
+  await button(page, 'Start recording').click();
   await expect(page.getByTestId('recording-status')).toHaveText(/Recording · \d+ samples/);
-  await button(page, 'Stop Recording').click();
+  await button(page, 'Stop recording').click();
   await page.getByTestId('recording-row').click();
   await expect(page).toHaveURL(/\/engineering\/./);
 }

@@ -54,7 +54,7 @@ export function ChoiceField<Value extends string | number | null>({
         testID={testID}
         className={`flex-row items-center gap-2 rounded-button border bg-surface px-4 py-3 ${error ? 'border-danger' : 'border-outline'}`}
       >
-        <Text color={chosen ? 'ink' : 'inkSoft'} className="flex-1">
+        <Text color={chosen ? 'ink' : 'inkSoft'} className="min-w-0 flex-1">
           {shown}
         </Text>
         <Icon icon={ChevronDown} color="inkSoft" />

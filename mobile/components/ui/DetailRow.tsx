@@ -19,7 +19,7 @@ export function DetailRow({ label, value, missing, testID }: DetailRowProps): Re
   const known = value !== null;
   return (
     <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-4 py-1.5">
-      <Text color="inkSoft" className="max-w-full">
+      <Text color="inkSoft" className="max-w-[68%]">
         {label}
       </Text>
       <Text

@@ -31,7 +31,7 @@ export function Figure({
     <View accessible className="flex-1 gap-0.5">
       <View className="flex-row items-center gap-1">
         {icon && <Icon icon={icon} color={iconColor} size="small" />}
-        <Text variant="label" color="inkSoft" className="shrink">
+        <Text variant="label" color="inkSoft" className="shrink" maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
       </View>
@@ -40,7 +40,7 @@ export function Figure({
           {value ?? '–'}
         </Text>
         {value !== null && unit !== undefined && (
-          <Text variant="label" color="inkSoft">
+          <Text variant="label" color="inkSoft" maxFontSizeMultiplier={1.3}>
             {unit}
           </Text>
         )}

@@ -35,7 +35,7 @@ export function ScreenHeader({
             role="heading"
             variant={root ? 'title' : 'heading'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={root ? 1.1 : 1.5}
           >
             {title}
           </Text>

@@ -88,7 +88,7 @@ test('after its warning, each setting changes the test, and off restores the pla
   await press('Cancel');
   expect(screen.queryByText('Open Engineering Mode')).toBeNull();
   await turn(true);
-  await press('Turn On');
+  await press('Turn on');
   await press('Open Engineering Mode');
   const choices = {
     Server: /Far away/,
@@ -123,7 +123,7 @@ test('charts the signal, and keeps it as a session with its outage', async () =>
   await changePreferences({ engineeringMode: true });
   await open();
   await press('Open Engineering Mode');
-  await press('Start Recording');
+  await press('Start recording');
   probe.radio = androidRadio({ cells: [lteCell({ rsrp: -110, sinr: 0 })] });
   await pass(2000);
   expect(screen.getByLabelText('RSRP over time, between −110 dBm and −98 dBm')).toBeOnTheScreen();
@@ -131,7 +131,7 @@ test('charts the signal, and keeps it as a session with its outage', async () =>
   await pass(14_000);
   expect(screen.getByText('Recording · 9 samples')).toBeOnTheScreen();
 
-  if (Platform.OS === 'android') await press('Open Network Settings');
+  if (Platform.OS === 'android') await press('Open network settings');
   else expect(screen.getByText(/does not let apps open/)).toBeOnTheScreen();
   expect(probe.settingsOpened).toBe(Platform.OS === 'android' ? 1 : 0);
 

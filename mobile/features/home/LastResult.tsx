@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { EmptyView } from '@/components/ui/EmptyView';
 import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -33,8 +33,14 @@ export function LastResult(): ReactElement {
 function Welcome(): ReactElement {
   const { t } = useTranslation('home');
   return (
-    <Card>
-      <EmptyView icon={Gauge} title={t('welcome.title')} message={t('welcome.message')} />
+    <Card className="gap-3">
+      <IconTile icon={Gauge} />
+      <View className="gap-1">
+        <Text role="heading" aria-level={2} variant="title">
+          {t('welcome.title')}
+        </Text>
+        <Text color="inkSoft">{t('welcome.message')}</Text>
+      </View>
     </Card>
   );
 }

@@ -42,7 +42,7 @@ export function NetworkCard(): ReactElement {
     <Card className="flex-row items-center gap-3" testID="home-network">
       <IconTile icon={ICONS[networkType] ?? Signal} tone={connected ? 'brand' : 'danger'} />
       <View accessible aria-live="polite" className="flex-1 flex-row flex-wrap items-center gap-2">
-        <View className="grow basis-20">
+        <View className="shrink grow">
           <Text variant="heading">{name}</Text>
           {detail !== null && (
             <Text variant="caption" color="inkSoft">

@@ -17,6 +17,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import type home from '@/locales/en/home';
 import { usePreferences } from '@/stores/preferences';
+import { sizes } from '@/theme/tokens';
 
 interface Tool {
   name: Exclude<keyof typeof home.tools, 'title'>;
@@ -36,12 +37,18 @@ const TOOLS: Tool[] = [
 
 const ENGINEERING: Tool = { name: 'engineering', icon: Activity, href: '/engineering' };
 
-/** Room for the icon and the longest word. With less, tiles take a row each. */
+/** Room for the icon and the longest word. */
 const TILE_WIDTH = 160;
+/** Room for the word alone, where two tiles fit in a row only with their icons on top. */
+const STACKED_WIDTH = 120;
 
 export function ToolTiles(): ReactElement {
   const { t } = useTranslation('home');
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const twoFit = (tile: number): boolean =>
+    2 * (tile * fontScale + sizes.edge) + sizes.gap <= width;
+  const stacked = !twoFit(TILE_WIDTH) && twoFit(STACKED_WIDTH);
+  const flexBasis = (stacked ? STACKED_WIDTH : TILE_WIDTH) * fontScale;
   const tools = usePreferences().engineeringMode ? [...TOOLS, ENGINEERING] : TOOLS;
   return (
     <>
@@ -50,12 +57,12 @@ export function ToolTiles(): ReactElement {
         {tools.map(({ name, icon, href }) => (
           <Card
             key={name}
-            frameStyle={{ flexGrow: 1, flexShrink: 1, flexBasis: TILE_WIDTH * fontScale }}
-            className="flex-row items-center gap-2.5 pr-2.5"
+            frameStyle={{ flexGrow: 1, flexShrink: 1, flexBasis }}
+            className={`gap-2.5 pr-2.5 ${stacked ? '' : 'flex-row items-center'}`}
             onPress={() => router.navigate(href)}
           >
             <IconTile icon={icon} />
-            <Text variant="strong" className="flex-1">
+            <Text variant="strong" className="shrink">
               {t(`tools.${name}`)}
             </Text>
           </Card>

@@ -47,7 +47,10 @@ export function LiveWalk({ opened, subtitle }: LiveWalkProps): ReactElement {
   };
   const finish = async (): Promise<WalkOutcome | void> => {
     const outcome = await walk?.finish();
-    if (outcome === 'done') router.push(`/in-building/${id}`);
+    if (outcome !== 'done') return outcome;
+    // The summary shares this query, and would first say that the test is not finished.
+    await stored.refetch();
+    router.push(`/in-building/${id}`);
     return outcome;
   };
   const discard = async (): Promise<void> => {

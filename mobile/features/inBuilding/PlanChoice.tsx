@@ -75,7 +75,7 @@ export function PlanChoice({ workOrderId }: { workOrderId: string | null }): Rea
         title={t('choice.title')}
         message={t('choice.message', PLAN_LIMITS)}
       />
-      {busy && <Notice tone="brand" message={t('choice.preparing')} />}
+      {busy && <Notice message={t('choice.preparing')} />}
       <View className="gap-2">
         {sources.map(([name, icon, onPress]) => (
           <Button

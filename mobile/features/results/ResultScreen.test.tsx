@@ -88,7 +88,7 @@ it('shares the previewed text, with location and cell only while switched on', a
   await press('Share');
   fireEvent(screen.getByLabelText('Include location'), 'valueChange', true);
   const preview = screen.getByTestId('share-preview').props.children;
-  await press('Share Summary');
+  await press('Share summary');
   expect(share).toHaveBeenCalledWith({ message: preview });
   expect(preview.split('\n').slice(1)).toEqual([
     'Download: 48.3 Mbps',

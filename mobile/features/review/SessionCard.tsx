@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
-import { SessionStatePill } from '@/features/sessions/SessionStatePill';
 import { useFormat } from '@/features/units/useFormat';
 import type { SessionsQuery } from './queries';
 
@@ -28,7 +28,7 @@ export function SessionCard({ uploaded }: { uploaded: UploadedSession }): ReactE
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="strong">{t(`kinds.${session.kind}`)}</Text>
-        {!hasEnded(session) && <SessionStatePill state={session.state} />}
+        {!hasEnded(session) && <StatusPill tone="caution" label={t('incomplete')} />}
       </View>
       <Text numberOfLines={2}>{workOrderTitle ?? t('noOrder')}</Text>
       <Text variant="caption" color="inkSoft" numberOfLines={1}>

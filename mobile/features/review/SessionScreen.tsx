@@ -47,7 +47,9 @@ function Reviewed({ reviewed }: { reviewed: ReviewedSession }): ReactElement {
   const { session, planUri, results, memberEmail, workOrderTitle } = reviewed;
   return (
     <>
-      {!hasEnded(session) && <Notice message={t('session.unfinished')} />}
+      {!hasEnded(session) && (
+        <Notice tone="caution" title={t('incomplete')} message={t('session.unfinished')} />
+      )}
       {session.kind === 'inbuilding' && planUri === null && (
         <Notice tone="caution" message={t('session.noPlan')} />
       )}

@@ -45,7 +45,7 @@ describe('RF Information', () => {
     installFakeProbe(onAndroid ? { radio: androidRadio({ hasTelephony: false }) } : {});
     await open('/rf');
     expect(screen.getByText(NOT_AVAILABLE)).toBeOnTheScreen();
-    expect(screen.queryByText('Allow Access')).toBeNull();
+    expect(screen.queryByText('Allow access')).toBeNull();
   });
 
   test('check 6: shows PCI, TAC and RSRP on LTE, anew every 2 s while it is in view', async () => {
@@ -116,11 +116,11 @@ describe('RF Information', () => {
     await open('/rf');
     expect(screen.getByText(NOT_AVAILABLE)).toBeOnTheScreen();
     expect(screen.getByText(/Phone permission is missing.*location permission/)).toBeOnTheScreen();
-    fireEvent.press(screen.getByText('Allow Access'));
+    fireEvent.press(screen.getByText('Allow access'));
     await pass(10);
     expect(ask.mock.calls.join()).toMatch(/READ_PHONE_STATE.*ACCESS_FINE_LOCATION/);
     expect(screen.getByText(/^The precise location permission is missing/)).toBeOnTheScreen();
-    fireEvent.press(screen.getByText('Open System Settings'));
+    fireEvent.press(screen.getByText('Open system settings'));
     probe.radio = androidRadio();
     await pass(2100);
     expect(openSettings).toHaveBeenCalledTimes(1);

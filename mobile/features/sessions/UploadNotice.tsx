@@ -29,5 +29,5 @@ export function UploadNotice({ overview }: { overview: SessionOverview }): React
   }
   if (count === 0) return <Notice message={t('session.open', { organisation })} testID={TEST_ID} />;
   const title = t('session.waiting', { count, organisation });
-  return <Notice tone="brand" title={title} message={reason} testID={TEST_ID} />;
+  return <Notice title={title} message={reason} testID={TEST_ID} />;
 }

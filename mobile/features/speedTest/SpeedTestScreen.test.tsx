@@ -144,12 +144,12 @@ describe('a test that goes well', () => {
     await pass(WHOLE_TEST_MS);
     mockServer.settings.middlebox = async ({ path }, forward) =>
       path.endsWith('/servers') ? Promise.reject(new TypeError('Reset')) : forward();
-    fireEvent.press(button('Test Again'));
+    fireEvent.press(button('Test again'));
     await pass(WHOLE_TEST_MS);
     expect(await saved()).toHaveLength(2);
 
     await act(() => changePreferences({ serverUrl: 'https://other.example' }));
-    fireEvent.press(button('Test Again'));
+    fireEvent.press(button('Test again'));
     await pass(WHOLE_TEST_MS);
     expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
   });
@@ -214,7 +214,7 @@ describe('a test that ends early', () => {
     fireEvent.press(button('Back'));
     expect(screen.getByText('Leave without saving the result?')).toBeOnTheScreen();
     fireEvent.press(button('Stay'));
-    fireEvent.press(button('Save Again'));
+    fireEvent.press(button('Save again'));
     await pass(100);
     expect(screen.getByTestId('result-latency')).toHaveTextContent('40');
     expect(await saved()).toHaveLength(1);

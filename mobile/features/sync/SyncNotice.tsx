@@ -35,7 +35,6 @@ function Waiting({ count }: { count: number }): ReactElement {
   const busy = useSyncStatus(({ sending }) => sending);
   return (
     <Notice
-      tone="brand"
       title={t('waiting', { count })}
       message={useWaitReason()}
       action={{ label: t('sendNow'), onPress: sendNow, busy }}

@@ -11,7 +11,7 @@ export default {
     title: 'Turn on Engineering Mode?',
     message:
       'It is meant for network engineers. A test with your own settings can use far more data, and its result may not compare with your others.',
-    confirm: 'Turn On',
+    confirm: 'Turn on',
   },
   off: {
     title: 'Engineering Mode is off',
@@ -27,7 +27,7 @@ export default {
     range: 'Lowest {{lowest}} · Highest {{highest}}',
   },
   recording: {
-    action: { finished: 'Start Recording', running: 'Stop Recording', stopping: 'Save Again' },
+    action: { finished: 'Start recording', running: 'Stop recording', stopping: 'Save again' },
     status: {
       running_one: 'Recording · {{count}} sample',
       running_other: 'Recording · {{count}} samples',
@@ -74,7 +74,7 @@ export default {
   network: {
     title: 'Network type',
     hint: 'Apps cannot choose between 3G, LTE and 5G. Set the preferred type in the system’s settings.',
-    open: 'Open Network Settings',
+    open: 'Open network settings',
     elsewhere: 'This device does not let apps open those settings.',
   },
 } as const;

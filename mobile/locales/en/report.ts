@@ -15,7 +15,7 @@ export default {
   noResult: 'Run a speed test first to attach its result.',
   resultFailed: 'The last result could not be read.',
   place: 'The report includes your carrier, and your location if you have allowed it.',
-  save: 'Save Report',
+  save: 'Save report',
   saveFailed: 'The report was not saved. Check that the device has free space. {{reason}}',
   saved: {
     title: 'Report saved',
@@ -24,7 +24,7 @@ export default {
     done: 'Done',
   },
   share: {
-    action: 'Share Report',
+    action: 'Share report',
     heading: 'Gaugelark problem report, {{time}}',
     problem: 'Problem',
     carrier: 'Carrier',

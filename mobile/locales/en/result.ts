@@ -1,6 +1,6 @@
 export default {
   title: 'Result',
-  testAgain: 'Test Again',
+  testAgain: 'Test again',
   download: 'Download',
   upload: 'Upload',
   latency: 'Latency',
@@ -84,7 +84,7 @@ export default {
   share: {
     action: 'Share',
     title: 'Share this result',
-    confirm: 'Share Summary',
+    confirm: 'Share summary',
     addLocation: 'Include location',
     addCell: 'Include cell',
     copied: 'Summary copied',

@@ -13,6 +13,7 @@ export default {
     inbuilding: 'In-building test',
     engineering: 'Engineering session',
   },
+  incomplete: 'Incomplete',
   noOrder: 'No work order',
   samples_one: '{{count}} sample',
   samples_other: '{{count}} samples',
@@ -22,7 +23,8 @@ export default {
     title: 'Session',
     member: 'Recorded by',
     order: 'Work order',
-    unfinished: 'This session had not ended when its phone last uploaded. Refresh to see more.',
+    unfinished:
+      'Its phone is still recording or uploading, so this is only a part. Refresh to see more.',
     noPlan: 'The floor plan has not been uploaded yet, so the points cannot be drawn.',
     loading: 'Loading samples: {{loaded}} of {{total}}',
   },

@@ -35,7 +35,7 @@ export default {
     locationOff: 'Location is switched off. Turn it on in the system’s quick settings.',
   },
   why: 'Android gives cell data only with both permissions, and with location on.',
-  allow: 'Allow Access',
-  openSystem: 'Open System Settings',
+  allow: 'Allow access',
+  openSystem: 'Open system settings',
   askFailed: 'The permissions could not be asked for: {{reason}}',
 } as const;

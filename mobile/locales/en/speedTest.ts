@@ -25,7 +25,7 @@ export default {
   unsaved: {
     title: 'The result could not be saved',
     message: 'Free some storage and save it again. It is lost if you leave this screen.',
-    action: 'Save Again',
+    action: 'Save again',
   },
   discard: {
     title: 'Leave without saving the result?',
