@@ -8,7 +8,7 @@ import type { Page } from '@playwright/test';
 export async function storeValues(
   page: Page,
   values: [key: string, text: string][],
-  place = ['gaugelark', 'values'],
+  place: [database: string, table: string] = ['gaugelark', 'values'],
 ) {
   await page.goto('/');
   await page.evaluate(
