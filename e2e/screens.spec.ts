@@ -8,17 +8,20 @@ import { createOrganisation, MANAGER_EMAIL, signInByApi } from './support/organi
 import { signIn } from './support/signIn';
 import { storeResults } from './support/storedResults';
 
-test.use({ viewport: { width: 320, height: 640 } });
+const WIDTH = 320;
+test.use({ viewport: { width: WIDTH, height: 640 } });
 
 const LONG_WORD = 'Llanfairpwllgwyngyllgogerychwyrndrobwll';
 
 /** Scroll views clip what sticks out, so the page's own width would not show it. */
 function overflowing(page: Page) {
-  return page.locator('header *, main *').evaluateAll((elements) =>
-    elements
-      .filter((element) => !element.closest('svg, [data-testid=map-canvas]'))
-      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
-      .map((element) => element.textContent?.slice(0, 60)),
+  return page.locator('header *, main *').evaluateAll(
+    (elements, width) =>
+      elements
+        .filter((element) => !element.closest('svg, [data-testid=map-canvas]'))
+        .filter((element) => element.getBoundingClientRect().right > width + 1)
+        .map((element) => element.textContent?.slice(0, 60)),
+    WIDTH,
   );
 }
 
