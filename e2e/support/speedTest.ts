@@ -1,7 +1,5 @@
 import { expect, type Page, type Request } from '@playwright/test';
 
-export { button } from './controls';
-
 /** Waits for the running test to end on its result, and reads the speeds as they are shown. */
 export async function finishedResult(page: Page) {
   await expect(page.getByTestId('result-download')).toBeVisible({ timeout: 70_000 });
