@@ -25,7 +25,7 @@ export class DownloadChannel implements Channel {
   }
 
   async send(scope: Scope, stream: number, bytes: number): Promise<RequestTiming> {
-    const { clock } = this.endpoint.platform;
+    const { clock, thriftyReaderOf } = this.endpoint.platform;
     const sentAtMs = clock.nowMs();
     const { response } = await request(this.endpoint, scope, SPEEDTEST_PATHS.download, {
       query: { bytes },
@@ -36,14 +36,15 @@ export class DownloadChannel implements Channel {
     let received = 0;
     let bodyAtMs = sentAtMs;
     this.peakStreams = Math.max(this.peakStreams, ++this.openStreams);
-    await readChunks(response, ({ byteLength }) => {
+    const count = ({ byteLength }: Uint8Array): void => {
       const nowMs = clock.nowMs();
       if (received === 0) bodyAtMs = nowMs;
       received += byteLength;
       if (received > bytes) throw new SpeedTestError('intercepted');
       this.firstByteAtMs ??= nowMs;
       this.trace.add(stream, nowMs - this.firstByteAtMs, byteLength);
-    }).finally(() => this.openStreams--);
+    };
+    await readChunks(response, count, thriftyReaderOf).finally(() => this.openStreams--);
     if (received < bytes) throw new SpeedTestError('truncated');
     return { waitMs: bodyAtMs - sentAtMs, bodyMs: clock.nowMs() - bodyAtMs };
   }

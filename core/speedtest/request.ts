@@ -70,8 +70,9 @@ export async function request(
 export async function readChunks(
   response: FetchResponse,
   onChunk: (chunk: Uint8Array) => void,
+  readerOf: EnginePlatform['thriftyReaderOf'] = (body) => body.getReader(),
 ): Promise<void> {
-  const reader = response.body?.getReader();
+  const reader = response.body && readerOf(response.body);
   while (reader) {
     const { done, value } = await reader.read().catch(dropped);
     if (done) return;

@@ -36,8 +36,7 @@ export class UploadChannel implements Channel {
 
   /** Makes the one file that every request sends all or part of. */
   makePayload(length: number): void {
-    const bytes = randomPayload(length);
-    this.payload = this.endpoint.platform.toUploadBody?.(bytes) ?? bytes;
+    this.payload = (this.endpoint.platform.makeUploadBody ?? randomPayload)(length);
   }
 
   /** Follows the timeline for as long as the scope lasts. Resolves at its first line. */

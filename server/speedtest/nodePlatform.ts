@@ -1,6 +1,7 @@
 import http from 'node:http';
 import https from 'node:https';
 import { performance } from 'node:perf_hooks';
+import { Readable } from 'node:stream';
 import { ReadableStream } from 'node:stream/web';
 import { systemClock } from '@gaugelark/core/clock';
 import type { EnginePlatform, FetchInit, FetchResponse } from '@gaugelark/core/speedtest/platform';
@@ -11,7 +12,16 @@ const agents = {
   https: new https.Agent({ keepAlive: true }),
 };
 
+/** TLS keeps an encrypted copy of each write until all of it is sent. */
+const WRITE_BYTES = 256 * 1024;
+
 const roundTripsMs = new Map<string, number>();
+
+function* slicesOf(body: Uint8Array): Generator<Uint8Array> {
+  for (let offset = 0; offset < body.length; offset += WRITE_BYTES) {
+    yield body.subarray(offset, offset + WRITE_BYTES);
+  }
+}
 
 /** Node's own `fetch` copies every request body, which costs an upload hundreds of megabytes. */
 function send(url: string, { method, headers, body, signal }: FetchInit): Promise<FetchResponse> {
@@ -34,7 +44,9 @@ function send(url: string, { method, headers, body, signal }: FetchInit): Promis
         body: ReadableStream.from(response) as FetchResponse['body'],
       });
     });
-    request.end(body);
+    if (!(body instanceof Uint8Array)) return void request.end();
+    request.setHeader('content-length', body.length);
+    Readable.from(slicesOf(body)).pipe(request);
   });
 }
 
