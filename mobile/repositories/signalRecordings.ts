@@ -2,6 +2,7 @@ import { systemClock } from '@gaugelark/core/clock';
 import { SignalRecorder, type SignalRig } from '@gaugelark/core/rf/signalRecorder';
 import { hasEnded } from '@gaugelark/core/sessions/sessionRecords';
 import { openDriveStore } from '@gaugelark/core/storage/driveStore';
+import { createTaskQueue } from '@gaugelark/core/storage/keyValueStore';
 import type { SessionList } from '@gaugelark/core/storage/sessionStore';
 import { keepScreenAwake } from '@/services/keepAwake';
 import { keyValueStore } from '@/services/keyValueStore';
@@ -69,12 +70,19 @@ async function listAll(): Promise<SessionList> {
   return { ...counts, sessions: sessions.filter(({ session }) => session.kind === 'engineering') };
 }
 
-/** Ends the present user's engineering sessions that nothing records any more. */
-export async function endAbandonedRecordings(): Promise<void> {
+async function endAllAbandoned(): Promise<void> {
   const unended = (await listAll()).sessions.filter(({ session }) => !hasEnded(session));
   const release = unended.length > 0 && openCount === 0 && (await claimRecording(() => {}));
   if (!release) return;
   await Promise.all(unended.map(({ session }) => endAbandoned(session.id))).finally(release);
+}
+
+/** A second caller would take the first one's claim for a live recording, and list too early. */
+const inTurn = createTaskQueue();
+
+/** Ends the present user's engineering sessions that nothing records any more. */
+export function endAbandonedRecordings(): Promise<void> {
+  return inTurn(endAllAbandoned);
 }
 
 /** Newest first. Another tab may have crashed since this one started, so it tidies up again. */
