@@ -136,6 +136,20 @@ describe('a failing link', () => {
   });
 });
 
+it.each(DIRECTIONS)('leaves the gap out when the only %s stream drops', async (direction) => {
+  const { standIn, run } = rig({ downloadMbps: 4, uploadMbps: 4, roundTripMs: 140 });
+  let dropped: StandInRequest | undefined;
+  const onProgress = ({ phase, fraction }: Progress) => {
+    if (dropped || phase !== direction || fraction < 0.5) return;
+    dropped = [...standIn.open].find(({ path }) => path === SPEEDTEST_PATHS[direction]);
+    queueMicrotask(dropped!.drop);
+  };
+  const result = await run({ onProgress });
+  expect(dropped).toBeDefined();
+  expect(result[direction].streams).toBe(1);
+  expect(result[`${direction}Mbps`]).toBeCloseTo(4, 1);
+});
+
 describe('falling back', () => {
   it('turns to the next server when the quickest is busy', async () => {
     const { standIn, run } = rig({ otherServers: [OTHER] });

@@ -80,6 +80,12 @@ export class Schedule {
     if (atMs >= NEAR_RAMP_MS) this.joinedAtMs = atMs;
   }
 
+  /** Takes in that a stream has dropped. The link is not full until its successor has ramped up. */
+  noteReopening(atMs: number): void {
+    if (this.startMs === null) return;
+    this.startAt(Math.max(this.startMs, this.rampedFrom(atMs) - WARM_UP_MS));
+  }
+
   /** Takes in that the count is final up to `settledMs`. Returns the span once it is complete. */
   advance(settledMs: number): Span | null {
     if (this.startMs === null) this.startAt(leadInMs(this.trace, this.plan.roundTripMs));
@@ -89,6 +95,10 @@ export class Schedule {
       this.durationMs += STEP_MS;
     }
     return null;
+  }
+
+  private rampedFrom(joinedAtMs: number): number {
+    return joinedAtMs + Math.max(WARM_UP_MS, JOIN_ROUND_TRIPS * this.plan.roundTripMs);
   }
 
   private mayGrow({ endMs }: Span): boolean {
@@ -111,8 +121,7 @@ export class Schedule {
 
   /** Starts the span anew if late streams changed the rate. False while it is too early to tell. */
   private judgeJoin(joinedAtMs: number, settledMs: number): boolean {
-    const { roundTripMs } = this.plan;
-    const rampedMs = joinedAtMs + Math.max(WARM_UP_MS, JOIN_ROUND_TRIPS * roundTripMs);
+    const rampedMs = this.rampedFrom(joinedAtMs);
     if (this.startMs === null || settledMs < rampedMs + WARM_UP_MS) return false;
     this.joinedAtMs = null;
     const before = mbpsBetween(this.trace, joinedAtMs / 2, joinedAtMs);

@@ -31,6 +31,7 @@ export class StreamPool {
   constructor(
     private readonly channel: Channel,
     private readonly plan: StreamPlan,
+    private readonly onReopen: () => void,
   ) {
     this.remainingBytes = Math.floor(plan.budgetBytes);
     this.reopensLeft = Math.min(MAX_REOPENS, plan.maxStreams - 1);
@@ -54,6 +55,7 @@ export class StreamPool {
         this.timings.push(await scope.run((own) => this.channel.send(own, stream, bytes)));
       } catch (error) {
         if (scope.ended || !failedWith(error, 'dropped') || this.reopensLeft-- <= 0) throw error;
+        this.onReopen();
       }
     }
     this.exhaustedAtMs ??= this.channel.trace.lastArrivalMs(stream);

@@ -69,7 +69,7 @@ export function runTransfer(
   const { trace } = channel;
   const { roundTripMs } = plan;
   const schedule = new Schedule(trace, plan);
-  const pool = new StreamPool(channel, plan);
+  const pool = new StreamPool(channel, plan, () => schedule.noteReopening(channel.nowMs ?? 0));
   const probes = new LoadedProbes(endpoint, plan.quickestIdleMs);
   const thread = new ThreadWatch(platform);
   const patienceMs = 1000 + 4 * roundTripMs;
