@@ -1,6 +1,6 @@
 import { failedWith, SpeedTestError } from '../speedtest/failure';
 import type { EnginePlatform, FetchResponse } from '../speedtest/platform';
-import { MAX_JSON_LENGTH, parseJson, readChunks, readJson } from '../speedtest/request';
+import { MAX_JSON_LENGTH, parseJson, readChunks, readCheckedReply } from '../speedtest/request';
 import { runScoped, type Scope } from '../speedtest/scope';
 import {
   CONFIRMATION_STATUS,
@@ -54,7 +54,7 @@ async function readRefusal(response: FetchResponse): Promise<ToolOutcome> {
   const { status } = response;
   if (status === 502 || status === 504) return { kind: 'unreachable' };
   if (status < 400 || status === 404) return { kind: 'foreign' };
-  const { message: reason } = await readJson(response, refusalSchema);
+  const { message: reason } = await readCheckedReply(response, refusalSchema);
   if (status === CONFIRMATION_STATUS) return { kind: 'unconfirmed', reason };
   return { kind: status === 401 ? 'signedOut' : 'refused', reason };
 }

@@ -88,7 +88,10 @@ export function parseJson<T>(text: string, schema: z.ZodType<T>): T {
   }
 }
 
-export async function readJson<T>(response: FetchResponse, schema: z.ZodType<T>): Promise<T> {
+export async function readCheckedReply<T>(
+  response: FetchResponse,
+  schema: z.ZodType<T>,
+): Promise<T> {
   const decoder = new TextDecoder();
   let text = '';
   await readChunks(response, (chunk) => {

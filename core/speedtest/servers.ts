@@ -4,7 +4,7 @@ import { CONNECT_TIMEOUT_MS } from './plan';
 import type { EnginePlatform } from './platform';
 import { firstSuccess, probe } from './probes';
 import { serverListSchema, SPEEDTEST_PATHS, type SpeedServer } from './protocol';
-import { readJson, request } from './request';
+import { readCheckedReply, request } from './request';
 import { runScoped, type Scope } from './scope';
 
 /** Drops entries without TLS, and ones by which a remote list points at this device. */
@@ -26,7 +26,7 @@ export function fetchServerList(
   return runScoped(platform.clock, signal, async (scope) => {
     scope.failAfter(CONNECT_TIMEOUT_MS, 'unreachable');
     const attempt = request({ platform, url }, scope, SPEEDTEST_PATHS.servers).then(
-      ({ response }) => readJson(response, serverListSchema),
+      ({ response }) => readCheckedReply(response, serverListSchema),
     );
     const servers = usableServers(await firstSuccess([attempt]), url);
     if (servers.length > 0) return servers;

@@ -9,7 +9,7 @@ import {
   parseJson,
   randomToken,
   readChunks,
-  readJson,
+  readCheckedReply,
   request,
   type Endpoint,
 } from './request';
@@ -68,7 +68,7 @@ export class UploadChannel implements Channel {
       query: { test: this.test, stream },
       body: 'subarray' in payload ? payload.subarray(0, bytes) : payload.slice(0, bytes),
     });
-    const reply = await readJson(response, uploadReplySchema);
+    const reply = await readCheckedReply(response, uploadReplySchema);
     if (reply.bytes !== bytes) throw new SpeedTestError('truncated');
     const totalMs = endpoint.platform.clock.nowMs() - sentAtMs;
     return { waitMs: totalMs - reply.durationMs, bodyMs: reply.durationMs };

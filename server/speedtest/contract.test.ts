@@ -7,7 +7,7 @@ import {
   timelineReportSchema,
   uploadReplySchema,
 } from '@gaugelark/core/speedtest/protocol';
-import { readChunks, readJson } from '@gaugelark/core/speedtest/request';
+import { readChunks, readCheckedReply } from '@gaugelark/core/speedtest/request';
 import { StandIn } from '@gaugelark/core/testing/standIn';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../testing/testServer';
@@ -40,7 +40,7 @@ const BACKENDS = {
 describe.each(Object.entries(BACKENDS))('%s', (_name, connect) => {
   it('lists itself at the address that was asked', async () => {
     const { ask, url } = await connect();
-    expect(await readJson(await ask(servers), serverListSchema)).toMatchObject([
+    expect(await readCheckedReply(await ask(servers), serverListSchema)).toMatchObject([
       { url, self: true },
     ]);
   });
@@ -76,7 +76,7 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, connect) => {
   it('answers an upload with its byte count', async () => {
     const { ask } = await connect();
     const response = await ask(upload, new Uint8Array(123_456));
-    expect(await readJson(response, uploadReplySchema)).toMatchObject({ bytes: 123_456 });
+    expect(await readCheckedReply(response, uploadReplySchema)).toMatchObject({ bytes: 123_456 });
   });
 
   it("reports each stream's uploaded bytes on the timeline", async () => {

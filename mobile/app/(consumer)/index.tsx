@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/features/home/HomeScreen';
+export { StartScreen as default } from '@/features/home/StartScreen';

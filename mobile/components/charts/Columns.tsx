@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { colors, typeScale, type ColorName } from '@/theme/tokens';
 
-export interface Column {
+interface Column {
   /** Written under it. A letter or two fit. */
   name: string;
   amount: number;

@@ -6,12 +6,12 @@ import { radii } from '@/theme/tokens';
 import { FieldNote } from './FieldNote';
 import { Text } from './Text';
 
-type InputProps = Omit<
+type PassedToPaper = Omit<
   TextInputProps,
   'label' | 'value' | 'onChangeText' | 'onBlur' | 'error' | 'mode' | 'theme'
 >;
 
-interface TextFieldProps<Values extends FieldValues, Parsed> extends InputProps {
+interface TextFieldProps<Values extends FieldValues, Parsed> extends PassedToPaper {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
   label: string;

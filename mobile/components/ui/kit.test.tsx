@@ -8,7 +8,7 @@ import { renderPart, renderScreens } from '@/testing/render';
 import { Button } from './Button';
 import { ChoiceField } from './ChoiceField';
 import { ConfirmDialog } from './ConfirmDialog';
-import { DetailRow } from './DetailRow';
+import { FactLine } from './FactLine';
 import { Figure } from './Figure';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
@@ -36,7 +36,7 @@ it('never shows an unknown value as a number', () => {
   renderPart(
     <>
       <Figure label="Jitter" value={null} unit="ms" />
-      <DetailRow label="Cell" value={null} />
+      <FactLine label="Cell" value={null} />
     </>,
   );
   expect(screen.getByText('–')).toBeOnTheScreen();

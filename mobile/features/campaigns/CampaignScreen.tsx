@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionDialog } from '@/components/ui/ActionDialog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -89,8 +89,8 @@ function Facts({ campaign }: { campaign: PlannedCampaign }): ReactElement {
           {campaign.description}
         </Text>
       )}
-      <DetailRow label={t('form.startDate')} value={writeDay(campaign.startDate)} />
-      <DetailRow label={t('form.endDate')} value={writeDay(campaign.endDate)} />
+      <FactLine label={t('form.startDate')} value={writeDay(campaign.startDate)} />
+      <FactLine label={t('form.endDate')} value={writeDay(campaign.endDate)} />
       <SequenceSummary sequence={campaign.sequence} />
     </Card>
   );

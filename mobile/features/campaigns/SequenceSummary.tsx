@@ -1,7 +1,7 @@
 import type { TestSequence } from '@gaugelark/core/records/testSequence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { Text } from '@/components/ui/Text';
 
 export function SequenceSummary({ sequence }: { sequence: TestSequence }): ReactElement {
@@ -15,7 +15,7 @@ export function SequenceSummary({ sequence }: { sequence: TestSequence }): React
   );
   return (
     <>
-      <DetailRow label={t('sequence.title')} value={sequence.name} />
+      <FactLine label={t('sequence.title')} value={sequence.name} />
       <Text variant="caption" color="inkSoft">
         {t(sequence.loop ? 'sequence.repeated' : 'sequence.once', { steps: steps.join(', ') })}
       </Text>

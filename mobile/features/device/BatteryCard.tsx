@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { useFormat } from '@/features/units/useFormat';
 import type { WatchedBattery } from './useBatteryWatch';
@@ -14,22 +14,22 @@ export function BatteryCard({ battery }: { battery: WatchedBattery }): ReactElem
   const waiting = t(power === 'unplugged' ? 'drain.measuring' : 'drain.pluggedIn');
   return (
     <Card className="py-3">
-      <DetailRow
+      <FactLine
         label={t('level')}
         value={batteryPct === null ? null : percent(batteryPct).text}
         testID="battery-level"
       />
-      <DetailRow
+      <FactLine
         label={t('power')}
         value={power && t(`powerStates.${power}`)}
         testID="battery-power"
       />
-      <DetailRow
+      <FactLine
         label={t('temperature')}
         value={batteryTempC === null ? null : t('celsius', { degrees: batteryTempC.toFixed(1) })}
         testID="battery-temperature"
       />
-      <DetailRow
+      <FactLine
         label={t('drain.label')}
         value={drain && percent(drain.pctPerHour).text}
         missing={measurable ? waiting : undefined}

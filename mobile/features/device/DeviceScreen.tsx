@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -25,7 +25,7 @@ export function DeviceScreen(): ReactElement {
       <SectionTitle>{t('system')}</SectionTitle>
       <Card className="py-3">
         {FACTS.map((fact) => (
-          <DetailRow key={fact} label={t(fact)} value={facts[fact]} testID={`device-${fact}`} />
+          <FactLine key={fact} label={t(fact)} value={facts[fact]} testID={`device-${fact}`} />
         ))}
       </Card>
       <SectionTitle>{t('battery')}</SectionTitle>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { MapContent } from '@/components/map/content';
 import { MapPanel } from '@/components/map/MapPanel';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { Figure } from '@/components/ui/Figure';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
@@ -37,7 +37,7 @@ export function SummaryView({ summary }: SummaryProps): ReactElement {
       <SectionTitle>{t('byCategory')}</SectionTitle>
       <Card className="py-3" testID="feedback-categories">
         {FEEDBACK_CATEGORIES.map((name) => (
-          <DetailRow key={name} label={t(`categories.${name}`)} value={`${byCategory[name]}`} />
+          <FactLine key={name} label={t(`categories.${name}`)} value={`${byCategory[name]}`} />
         ))}
       </Card>
       <Carriers summary={summary} />
@@ -54,9 +54,9 @@ function Carriers({ summary: { byCarrier } }: SummaryProps): ReactElement {
       <SectionTitle>{t('byCarrier')}</SectionTitle>
       <Card className="py-3" testID="feedback-carriers">
         {byCarrier.slice(0, CARRIERS_SHOWN).map(({ carrier, count }) => (
-          <DetailRow key={carrier ?? ''} label={carrier ?? t('noCarrier')} value={`${count}`} />
+          <FactLine key={carrier ?? ''} label={carrier ?? t('noCarrier')} value={`${count}`} />
         ))}
-        {others > 0 && <DetailRow label={t('otherCarriers')} value={`${others}`} />}
+        {others > 0 && <FactLine label={t('otherCarriers')} value={`${others}`} />}
       </Card>
     </>
   );
@@ -80,9 +80,9 @@ function Areas({ summary: { areas, inOtherAreas, withoutLocation } }: SummaryPro
       <SectionTitle>{t('byArea')}</SectionTitle>
       {areas.length > 0 && <MapPanel content={content} />}
       <Card className="py-3" testID="feedback-areas">
-        <DetailRow label={t('onMap')} value={`${located}`} />
-        {inOtherAreas > 0 && <DetailRow label={t('otherAreas')} value={`${inOtherAreas}`} />}
-        <DetailRow label={t('withoutLocation')} value={`${withoutLocation}`} />
+        <FactLine label={t('onMap')} value={`${located}`} />
+        {inOtherAreas > 0 && <FactLine label={t('otherAreas')} value={`${inOtherAreas}`} />}
+        <FactLine label={t('withoutLocation')} value={`${withoutLocation}`} />
       </Card>
     </>
   );

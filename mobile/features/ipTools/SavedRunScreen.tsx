@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { MissingItem } from '@/components/ui/MissingItem';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -38,11 +38,11 @@ function RunDetails({ run }: { run: DiagnosticRun }): ReactElement {
   const { count, maxHops, recordType, ports } = run.params;
   return (
     <Card>
-      <DetailRow label={t('detail.started')} value={useFormat().fullTime(run.startedAt)} />
-      {count !== undefined && <DetailRow label={t('count.label')} value={String(count)} />}
-      {maxHops !== undefined && <DetailRow label={t('maxHops.label')} value={String(maxHops)} />}
-      {recordType !== undefined && <DetailRow label={t('recordType')} value={recordType} />}
-      {ports && <DetailRow label={t('ports.label')} value={ports.join(', ')} />}
+      <FactLine label={t('detail.started')} value={useFormat().fullTime(run.startedAt)} />
+      {count !== undefined && <FactLine label={t('count.label')} value={String(count)} />}
+      {maxHops !== undefined && <FactLine label={t('maxHops.label')} value={String(maxHops)} />}
+      {recordType !== undefined && <FactLine label={t('recordType')} value={recordType} />}
+      {ports && <FactLine label={t('ports.label')} value={ports.join(', ')} />}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { IconTile } from '@/components/ui/IconTile';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
@@ -30,7 +30,7 @@ export function QualityCard({ result }: { result: Measurement }): ReactElement {
         {DIRECTIONS.map((direction) => {
           const ms = result[direction].loadedLatencyMs;
           return (
-            <DetailRow
+            <FactLine
               key={direction}
               label={t(`quality.${direction}`)}
               value={ms === null ? null : milliseconds(ms).text}

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { SessionsQuery } from './queries';
-import { OlderSessions, SessionCard } from './SessionCard';
+import { OlderSessions, UploadedSessionCard } from './UploadedSessionCard';
 
 /** A work order is used offline too, so a failure here is a small note and not the whole screen. */
 export function OrderSessions({ query }: { query: SessionsQuery }): ReactElement {
@@ -17,7 +17,7 @@ export function OrderSessions({ query }: { query: SessionsQuery }): ReactElement
       {error && <Notice title={t('ofOrderFailed')} message={t('ofOrderFailedHelp')} />}
       {!error && sessions?.length === 0 && <Notice message={t('noneOfOrder')} />}
       {sessions?.map((uploaded) => (
-        <SessionCard key={uploaded.session.id} uploaded={uploaded} />
+        <UploadedSessionCard key={uploaded.session.id} uploaded={uploaded} />
       ))}
       <OlderSessions query={query} />
     </>

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { Notice } from '@/components/ui/Notice';
 import { ReloadButton } from '@/components/ui/ReloadButton';
@@ -54,8 +54,8 @@ function Reviewed({ reviewed }: { reviewed: ReviewedSession }): ReactElement {
         <Notice tone="caution" message={t('session.noPlan')} />
       )}
       <Card>
-        <DetailRow label={t('session.member')} value={memberEmail} />
-        <DetailRow label={t('session.order')} value={workOrderTitle} missing={t('noOrder')} />
+        <FactLine label={t('session.member')} value={memberEmail} />
+        <FactLine label={t('session.order')} value={workOrderTitle} missing={t('noOrder')} />
       </Card>
       <SessionView records={reviewed} planUri={planUri} results={results}>
         <SessionExport records={reviewed} />

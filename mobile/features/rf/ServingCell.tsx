@@ -3,7 +3,7 @@ import type { RfReading } from '@gaugelark/core/rf/reading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { Notice } from '@/components/ui/Notice';
 
 const IDENTITY_FIELDS = ['rat', 'band', 'earfcn', 'pci', 'tac', 'cellId'] as const;
@@ -30,7 +30,7 @@ export function ServingCell({ reading }: { reading: RfReading }): ReactElement {
       {Object.entries({ identity, signal }).map(([name, rows]) => (
         <Card key={name} className="py-3">
           {rows.map(([field, text]) => (
-            <DetailRow
+            <FactLine
               key={field}
               label={t(`fields.${field}`)}
               value={text}

@@ -3,7 +3,7 @@ import type { SessionRecords } from '@gaugelark/core/sessions/sessionRecords';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { useFormat } from '@/features/units/useFormat';
 
 export function SessionFiguresCard({ records }: { records: SessionRecords }): ReactElement {
@@ -36,7 +36,7 @@ export function SessionFiguresCard({ records }: { records: SessionRecords }): Re
       {rows.map(
         ([name, value]) =>
           value !== undefined && (
-            <DetailRow
+            <FactLine
               key={name}
               label={t(`figures.${name}`)}
               value={value}

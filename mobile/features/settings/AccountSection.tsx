@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { CallNotice, ExpiredNotice } from '@/components/ui/CallNotice';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/features/signIn/queries';
@@ -24,13 +24,13 @@ export function AccountSection(): ReactElement | null {
         <>
           {identity.expired && <ExpiredNotice />}
           <View>
-            <DetailRow label={t('account.email')} value={identity.member.email} />
-            <DetailRow label={t('account.organisation')} value={identity.orgName} />
-            <DetailRow
+            <FactLine label={t('account.email')} value={identity.member.email} />
+            <FactLine label={t('account.organisation')} value={identity.orgName} />
+            <FactLine
               label={t('account.role')}
               value={t(`members:roles.${identity.member.role}`)}
             />
-            <DetailRow label={t('account.server')} value={identity.serverUrl} />
+            <FactLine label={t('account.server')} value={identity.serverUrl} />
           </View>
           <SignOutButton onConfirm={() => signOut.mutate()} />
         </>

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { QueryView } from '@/components/ui/QueryView';
 import { queryKeys } from '@/features/queryKeys';
@@ -30,7 +30,7 @@ export function LocationSection(): ReactElement {
       <QueryView query={query}>
         {(permission) => (
           <>
-            <DetailRow
+            <FactLine
               label={t('location.permission')}
               value={t(`location.states.${permission}`)}
               testID="location-permission"

@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { TextField } from '@/components/ui/TextField';
 import { serverUrlOf } from '@/repositories/preferences';
 import { checkServer, type ServerProblem } from '@/repositories/serverCheck';
@@ -46,7 +46,7 @@ export function ServerSection(): ReactElement {
   const hasDefault = defaultServerUrl() !== null;
   return (
     <SettingsSection title={t('server.title')}>
-      <DetailRow
+      <FactLine
         label={t(isOwn || !hasDefault ? 'server.own' : 'server.default')}
         value={serverUrlOf(preferences)}
         missing={t('server.none')}

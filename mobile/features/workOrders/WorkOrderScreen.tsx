@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactLine } from '@/components/ui/FactLine';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -72,10 +72,10 @@ function Facts({
         <OrderStatus order={order} testID="order-status" />
         {order.pending && <FieldNote hint={t('pendingHint')} />}
       </View>
-      <DetailRow label={t('site')} value={order.siteName} />
-      <DetailRow label={t('type')} value={t(`types.${order.type}`)} />
-      <DetailRow label={t('dueDate')} value={writeDay(order.dueDate)} />
-      <DetailRow
+      <FactLine label={t('site')} value={order.siteName} />
+      <FactLine label={t('type')} value={t(`types.${order.type}`)} />
+      <FactLine label={t('dueDate')} value={writeDay(order.dueDate)} />
+      <FactLine
         label={t('assignee')}
         value={order.assigneeEmail}
         missing={t('unassigned')}

@@ -1,1 +1,1 @@
-export { SessionsScreen as default } from '@/features/review/SessionsScreen';
+export { ReviewListScreen as default } from '@/features/review/ReviewListScreen';

@@ -11,7 +11,7 @@ import { NetworkCard } from './NetworkCard';
 import { StartTestButton } from './StartTestButton';
 import { ToolTiles } from './ToolTiles';
 
-export function HomeScreen(): ReactElement {
+export function StartScreen(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   return (
     <Screen

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/features/units/useFormat';
 import type { SessionsQuery } from './queries';
 
-export function SessionCard({ uploaded }: { uploaded: UploadedSession }): ReactElement {
+export function UploadedSessionCard({ uploaded }: { uploaded: UploadedSession }): ReactElement {
   const { t } = useTranslation('review');
   const format = useFormat();
   const { session, workOrderTitle, memberEmail, sampleCount: count } = uploaded;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from './Text';
 
-interface DetailRowProps {
+interface FactLineProps {
   label: string;
   /** Null reads as `missing`. */
   value: string | null;
@@ -14,7 +14,7 @@ interface DetailRowProps {
 }
 
 /** A label and its value on one line, or on two when they do not fit. */
-export function DetailRow({ label, value, missing, testID }: DetailRowProps): ReactElement {
+export function FactLine({ label, value, missing, testID }: FactLineProps): ReactElement {
   const { t } = useTranslation();
   const known = value !== null;
   return (

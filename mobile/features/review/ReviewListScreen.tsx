@@ -8,9 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 import { useMembership } from '@/features/signIn/membership';
 import { ServerView } from '@/features/signIn/ServerView';
 import { useUploadedSessions } from './queries';
-import { OlderSessions, SessionCard } from './SessionCard';
+import { OlderSessions, UploadedSessionCard } from './UploadedSessionCard';
 
-export function SessionsScreen(): ReactElement {
+export function ReviewListScreen(): ReactElement {
   const { t } = useTranslation('review');
   const { orgName } = useMembership();
   const query = useUploadedSessions();
@@ -29,7 +29,7 @@ export function SessionsScreen(): ReactElement {
             <List
               data={sessions}
               keyExtractor={({ session }) => session.id}
-              renderItem={({ item }) => <SessionCard uploaded={item} />}
+              renderItem={({ item }) => <UploadedSessionCard uploaded={item} />}
               ListFooterComponent={<OlderSessions query={query} />}
             />
           )

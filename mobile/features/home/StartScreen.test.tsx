@@ -7,12 +7,12 @@ import { saveResult } from '@/repositories/results';
 import { changePreferences } from '@/stores/preferences';
 import { setNetwork } from '@/testing/fakeNetwork';
 import { renderScreens } from '@/testing/render';
-import { HomeScreen } from './HomeScreen';
+import { StartScreen } from './StartScreen';
 
 const Elsewhere = () => null;
 const openHome = () =>
   renderScreens({
-    index: HomeScreen,
+    index: StartScreen,
     history: Elsewhere,
     drive: Elsewhere,
     'ip-tools': Elsewhere,
