@@ -124,8 +124,9 @@ test('the list pages to every session, and a session opens whole or not at all',
   const oldest = rows.filter({ hasText: 'In-building test' });
   await expect(async () => {
     await page.mouse.wheel(0, 1000);
-    await oldest.click({ timeout: 500 });
+    await expect(oldest).toBeInViewport({ timeout: 500 });
   }).toPass();
+  await oldest.click();
   await expect(page.getByText('The floor plan has not been uploaded yet')).toBeVisible();
   const jpegBase64 = (await page.screenshot({ type: 'jpeg' })).toString('base64');
   await engineer.call('uploadFloorPlan', { params: { id: 'hall' }, body: { jpegBase64 } });
