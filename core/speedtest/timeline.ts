@@ -3,10 +3,10 @@ import type { TimelineReport } from './protocol';
 import { Trace } from './trace';
 
 /** How often a report may go out. The client learns this late, at most, that the test is over. */
-const REPORT_MS = 50;
+const REPORT_MS = 20;
 
 /** Each report costs the uplink an acknowledgement, so on slow links they wait for more bytes. */
-const REPORT_BYTES = 48_000;
+const REPORT_BYTES = 32_000;
 const QUIET_REPORT_MS = 400;
 
 /** The server's side of an upload's timeline: it counts received bytes and reports them. */
