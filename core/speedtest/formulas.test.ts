@@ -49,6 +49,14 @@ describe('speed', () => {
       expect(measuredMbps(trace, span)).toBeCloseTo(8, 6);
     });
 
+    it('gives the warm-up its share on a slow link whose first records came in a rush', () => {
+      const trace = new Trace(300);
+      const timesMs = [0, 598, 658, 2043, 3020, 3020, 3200, 3884, 4559, 5238, 5917, 6596, 7275];
+      for (const atMs of timesMs) trace.add(0, atMs, 16_384);
+      const mbps = measuredMbps(trace, { startMs: 1000, endMs: 7000 });
+      expect(Math.abs(mbps / toMbps(16_384, 679) - 1)).toBeLessThan(0.02);
+    });
+
     it('takes nothing from the window when the stream makes nothing up', () => {
       const trace = traceOf([...flowing(0, 700), ...flowing(975, 5000)]);
       expect(measuredMbps(trace, span)).toBeCloseTo(8, 6);

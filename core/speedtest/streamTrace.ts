@@ -105,7 +105,9 @@ export class StreamTrace {
     const pace = this.recentPace();
     const usualGapMs = pace === null ? 3 * this.roundTripMs : (1.5 * TLS_RECORD_BYTES) / pace;
     if (gapMs < usualGapMs) return;
-    const stall = { from: this.last, to: point, leastPace: CAUGHT_UP_SHARE * (pace ?? 0) };
+    // A stream's first few records may themselves have been held back, so they set no standard.
+    const earlierPace = pace !== null && this.last.total > REPAIR_BYTES ? pace : 0;
+    const stall = { from: this.last, to: point, leastPace: CAUGHT_UP_SHARE * earlierPace };
     this.stalls.push(stall);
     this.openStalls.push(stall);
     this.resumed = point;
