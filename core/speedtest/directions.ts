@@ -120,7 +120,7 @@ export async function runDownload(
   const far = roundTripMs > FAR_ROUND_TRIP_MS;
   const wide = far && !(await pilotIsSlow(endpoint, scope, roundTripMs));
   let connected = !wide || roundTripMs <= RENEW_ABOVE_ROUND_TRIP_MS;
-  if (!connected) await closeConnections(endpoint, scope, connectionsFor(path, 'download'));
+  if (!connected) await closeConnections(endpoint, scope);
 
   return runLeg(path, scope, {
     direction: 'download',

@@ -1,5 +1,11 @@
 import { failedWith, SpeedTestError } from './failure';
-import { CONNECT_TIMEOUT_MS, PROBE_COUNT, PROBE_LANES, PROBE_TIMEOUT_MS } from './plan';
+import {
+  CONNECT_TIMEOUT_MS,
+  KEPT_CONNECTIONS,
+  PROBE_COUNT,
+  PROBE_LANES,
+  PROBE_TIMEOUT_MS,
+} from './plan';
 import { SPEEDTEST_PATHS } from './protocol';
 import { readChunks, request, type Endpoint } from './request';
 import type { Scope } from './scope';
@@ -55,11 +61,8 @@ export function openConnections(endpoint: Endpoint, parent: Scope, count: number
 }
 
 /** Closes idle connections in the one way that `fetch` has: by abandoning a reply on each. */
-export async function closeConnections(
-  endpoint: Endpoint,
-  parent: Scope,
-  count: number,
-): Promise<void> {
+export async function closeConnections(endpoint: Endpoint, parent: Scope): Promise<void> {
+  const count = Math.min(endpoint.platform.connectionLimit, KEPT_CONNECTIONS);
   await parent.run((scope) => {
     scope.failAfter(CONNECT_TIMEOUT_MS, 'stalled');
     const query = { bytes: ABANDONED_BYTES };

@@ -40,6 +40,19 @@ it('ends a connection left idle after a request', async () => {
   expect(await closed).toMatch(/^HTTP\/1.1 204/);
 });
 
+it.each([
+  ['download', 'GET /speedtest/download?bytes=4 HTTP/1.1\r\nHost: localhost\r\n\r\n'],
+  ['upload', 'POST /speedtest/upload HTTP/1.1\r\nHost: localhost\r\nContent-Length: 2\r\n\r\nab'],
+])("keeps a finished %s's connection for its stream's next request", async (_name, transfer) => {
+  const { url } = await startTestServer({ timeouts: { ...TIMEOUTS, idleMs: 300 } });
+  const { socket, closed } = await rawConnection(url, transfer);
+  await sleep(300);
+  const unused = await rawConnection(url, `${PING}\r\n`);
+  await unused.closed;
+  socket.write(`${PING}Connection: close\r\n\r\n`);
+  expect(await closed).toMatch(/^HTTP\/1.1 200.*HTTP\/1.1 204/s);
+});
+
 it('lets a body take longer than headers may', async () => {
   const { url } = await startTestServer({ timeouts: quickHeaders });
   const head = 'POST /speedtest/upload HTTP/1.1\r\nHost: localhost\r\nConnection: close';

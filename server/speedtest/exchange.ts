@@ -42,6 +42,9 @@ export function seatTransfer({ crowd, deadlines }: TransferHost, reply: FastifyR
   const seat = crowd.seat(reply.request.ip);
   const deadline = setTimeout(() => response.destroy(), deadlines.totalMs);
   response.setTimeout(deadlines.idleMs, () => response.destroy());
+  // A reply is finished once the system has it, which can be many seconds before the client does.
+  // The connection must still be there for the stream's next request.
+  response.once('finish', () => response.req.socket.setTimeout(deadlines.idleMs));
   response.once('close', () => {
     clearTimeout(deadline);
     seat.release();
