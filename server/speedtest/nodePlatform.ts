@@ -24,7 +24,8 @@ function* slicesOf(body: Uint8Array): Generator<Uint8Array> {
 }
 
 /** Node's own `fetch` copies every request body, which costs an upload hundreds of megabytes. */
-function send(url: string, { method, headers, body, signal }: FetchInit): Promise<FetchResponse> {
+function send(url: string, init: FetchInit): Promise<FetchResponse> {
+  const { method, headers, body, signal } = init;
   const [client, agent] = url.startsWith('https:') ? [https, agents.https] : [http, agents.http];
   return new Promise((resolve, reject) => {
     const request = client.request(url, { method, headers, signal, agent });
@@ -34,8 +35,15 @@ function send(url: string, { method, headers, body, signal }: FetchInit): Promis
       stamp();
       if (!request.reusedSocket) socket.once('connect', stamp).once('secureConnect', stamp);
     });
-    request.on('error', reject);
+    // The server may close a kept connection while a request is on its way. Browsers ask again too.
+    let mayRepeat = method === 'GET';
+    request.on('error', (error: NodeJS.ErrnoException) => {
+      const wasStale = request.reusedSocket && error.code === 'ECONNRESET';
+      if (mayRepeat && wasStale) resolve(send(url, init));
+      else reject(error);
+    });
     request.on('response', (response) => {
+      mayRepeat = false;
       roundTripsMs.set(url, performance.now() - sentAtMs);
       resolve({
         status: response.statusCode!,
