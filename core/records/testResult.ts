@@ -21,6 +21,8 @@ const transferDetailSchema = z.object({
   curve: curveSchema,
   /** The timed transfer, warm-up second included. */
   durationMs: amountSchema,
+  /** From the first byte to the timed transfer's start. Results of method 1 do not say. */
+  leadInMs: amountSchema.optional(),
   /** The most streams that really ran at once. */
   streams: z.int().min(1),
   /** Median round trip during the transfer; null when no probe was answered. */

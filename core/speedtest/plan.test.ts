@@ -30,6 +30,25 @@ describe('the automatic plan', () => {
     expect([download.limitedBy, upload.limitedBy]).toEqual([null, null]);
   });
 
+  it('times anew, without waiting out a pause, when streams that join late raise the rate', async () => {
+    const clock = new VirtualClock();
+    const standIn = new StandIn({ clock, downloadMbps: 10 });
+    const { download, downloadMbps } = await clock.run(
+      runSpeedTest({
+        platform: standIn.platform,
+        homeUrl: 'https://home.test',
+        onProgress: () => {
+          if (clock.nowMs() < 4000) return;
+          Object.assign(standIn.settings, { downloadMbps: 20, streamMbps: 5 });
+        },
+      }),
+    );
+    expect(Math.abs(downloadMbps / 20 - 1)).toBeLessThan(0.02);
+    expect(download.streams).toBe(8);
+    expect(download.leadInMs).toBeGreaterThan(4000);
+    expect(download.leadInMs).toBeLessThan(6000);
+  });
+
   it('counts the data of a false start', async () => {
     const link = { downloadMbps: 50, uploadMbps: 10, roundTripMs: 600 };
     const [automatic, fixed] = [await measure(link), await measure(link, { streams: 5 })];

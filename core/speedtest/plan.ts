@@ -37,7 +37,7 @@ export const FAR_ROUND_TRIP_MS = 150;
 /** Beyond this one, the first connections would be due BBR's pause before a download could end. */
 export const RENEW_ABOVE_ROUND_TRIP_MS = 220;
 
-/** Beyond this one, as over a satellite, several streams may never settle. */
+/** Beyond this one, as over a satellite, TCP may never settle. */
 export const DISTANT_ROUND_TRIP_MS = 400;
 
 /** The size of one request. It bounds the backlog where `fetch` has no back-pressure. */

@@ -19,9 +19,9 @@ const STEADY_ERROR = 0.01;
 /** BBR all but stops a connection this long after it last saw an empty queue, as at its opening. */
 const PAUSE_AFTER_MS = 10_000;
 
-/** The pause takes 200 ms and two round trips, and may come three more late. */
+/** The pause takes 200 ms and two round trips. The queue was last empty at the first byte or before. */
 const PAUSE_MS = 200;
-const PAUSE_ROUND_TRIPS = 5;
+const PAUSE_ROUND_TRIPS = 2;
 
 /** A pausing sender keeps four packets under way. A link that holds little more stays full. */
 const PAUSE_MATTERS_ABOVE_BYTES = 30_000;
@@ -114,9 +114,9 @@ export class Schedule {
     this.startMs = startMs;
     if (startMs === null || startMs + MIN_DURATION_MS <= this.pauseAtMs) return;
     if (bytesInFlight(this.trace, roundTripMs) < PAUSE_MATTERS_ABOVE_BYTES) return;
-    const resumedMs = this.pauseAtMs + PAUSE_MS + PAUSE_ROUND_TRIPS * roundTripMs;
+    const resumedMs = PAUSE_AFTER_MS + PAUSE_MS + PAUSE_ROUND_TRIPS * roundTripMs;
     this.startMs = Math.max(startMs, resumedMs - WARM_UP_MS);
-    this.pauseAtMs = startMs + WARM_UP_MS + PAUSE_AFTER_MS;
+    this.pauseAtMs = resumedMs + PAUSE_AFTER_MS;
   }
 
   /** Starts the span anew if late streams changed the rate. False while it is too early to tell. */
@@ -126,7 +126,10 @@ export class Schedule {
     this.joinedAtMs = null;
     const before = mbpsBetween(this.trace, joinedAtMs / 2, joinedAtMs);
     const after = mbpsBetween(this.trace, rampedMs, rampedMs + WARM_UP_MS);
-    if (after > JOIN_GAIN * before) this.startAt(Math.max(this.startMs, rampedMs - WARM_UP_MS));
+    if (after <= JOIN_GAIN * before) return true;
+    // The new streams are not due BBR's pause, and fill the link through that of the old ones.
+    this.startMs = Math.max(this.startMs, rampedMs - WARM_UP_MS);
+    this.pauseAtMs = joinedAtMs + PAUSE_AFTER_MS;
     return true;
   }
 }

@@ -27,6 +27,7 @@ export function transferDetail(samples: TransferSamples): TransferDetail {
   return {
     curve: curveOf(trace, span),
     durationMs: Math.round(span.endMs - span.startMs),
+    leadInMs: Math.round(span.startMs),
     streams: samples.peakStreams,
     loadedLatencyMs: tidyOrNull(median(samples.loadedRoundTripsMs)),
     limitedBy: limitOf(samples),

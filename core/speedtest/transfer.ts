@@ -101,8 +101,7 @@ export function runTransfer(
       trace,
       span,
       cutShort,
-      tooDistant:
-        roundTripMs > DISTANT_ROUND_TRIP_MS && channel.peakStreams > 1 && !isSteady(trace, span),
+      tooDistant: roundTripMs > DISTANT_ROUND_TRIP_MS && !isSteady(trace, span),
       peakStreams: channel.peakStreams,
       loadedRoundTripsMs: probes.samplesMs,
       deviceFellBehind: threadMattered && thread.fellBehind,
