@@ -51,9 +51,12 @@ export function connectionsFor(context: TestContext, direction: Direction, strea
   return Math.max(PROBE_LANES, streamsFor(context, direction, streams) + 1);
 }
 
-/** A server that has answered before and now does not has been lost, not missed. */
+/**
+ * Opens a transfer's connections, to last however long a slow link holds up their first requests.
+ * A server that has answered before and now does not has been lost, not missed.
+ */
 function reopen(endpoint: Endpoint, scope: Scope, count: number): Promise<number> {
-  return openConnections(endpoint, scope, count).catch((error: unknown) => {
+  return openConnections(endpoint, scope, count, 'emptyFile').catch((error: unknown) => {
     throw failedWith(error, 'unreachable') ? new SpeedTestError('dropped', error) : error;
   });
 }

@@ -24,13 +24,26 @@ export interface Probe {
   roundTripMs: number;
 }
 
+/** What a probe asks for. The server keeps a connection longer once it has carried a file. */
+const TARGETS = {
+  ping: { path: SPEEDTEST_PATHS.ping, query: {} },
+  emptyFile: { path: SPEEDTEST_PATHS.download, query: { bytes: 0 } },
+};
+type ProbeTarget = keyof typeof TARGETS;
+
 /** Times one round trip. It fails as unreachable when no reply comes in time. */
-export function probe(endpoint: Endpoint, parent: Scope, timeoutMs: number): Promise<Probe> {
+export function probe(
+  endpoint: Endpoint,
+  parent: Scope,
+  timeoutMs: number,
+  target: ProbeTarget = 'ping',
+): Promise<Probe> {
+  const { path, query } = TARGETS[target];
   const { clock } = endpoint.platform;
   return parent.run(async (scope) => {
     scope.failAfter(timeoutMs, 'unreachable');
     const sentAtMs = clock.nowMs();
-    const { response, url } = await request(endpoint, scope, SPEEDTEST_PATHS.ping);
+    const { response, url } = await request(endpoint, scope, path, { query });
     const roundTripMs = clock.nowMs() - sentAtMs;
     await readChunks(response, () => {});
     return { url, roundTripMs };
@@ -48,9 +61,16 @@ export function preciseRoundTripMs({ platform }: Endpoint, { url, roundTripMs }:
 }
 
 /** Opens connections ahead of need, so that no handshake is ever timed. Gives a round trip on one. */
-export function openConnections(endpoint: Endpoint, parent: Scope, count: number): Promise<number> {
+export function openConnections(
+  endpoint: Endpoint,
+  parent: Scope,
+  count: number,
+  target?: ProbeTarget,
+): Promise<number> {
   return parent.run(async (scope) => {
-    const probes = Array.from({ length: count }, () => probe(endpoint, scope, CONNECT_TIMEOUT_MS));
+    const probes = Array.from({ length: count }, () =>
+      probe(endpoint, scope, CONNECT_TIMEOUT_MS, target),
+    );
     const first = await firstSuccess(probes);
     await Promise.race([
       Promise.allSettled(probes),

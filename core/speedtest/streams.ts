@@ -37,17 +37,22 @@ export class StreamPool {
     this.reopensLeft = Math.min(MAX_REOPENS, plan.maxStreams - 1);
   }
 
+  /** The size of one request while so many streams run. */
+  fileBytes(streams: number = AUTO_STREAMS.fast): number {
+    const { requestBytes, budgetBytes } = this.plan;
+    return Math.min(requestBytes, budgetBytes / streams / REQUESTS_PER_SHARE);
+  }
+
   /** Starts streams until so many run. */
   widen(scope: Scope, streams: number): void {
     while (this.started < streams) scope.spawn(this.run(scope, this.started++));
   }
 
   private async run(scope: Scope, stream: number): Promise<void> {
-    const { requestBytes, exactSize, budgetBytes } = this.plan;
     const streams = Math.max(this.plan.streams, AUTO_STREAMS.fast, stream + 1);
-    const size = Math.min(requestBytes, budgetBytes / streams / REQUESTS_PER_SHARE);
+    const size = this.fileBytes(streams);
     // Unequal first files keep the streams from all pausing between requests at the same moment.
-    let wanted = exactSize ? size : size * (1 - stream / (2 * streams));
+    let wanted = this.plan.exactSize ? size : size * (1 - stream / (2 * streams));
     for (; this.remainingBytes > 0; wanted = size) {
       const bytes = Math.min(Math.ceil(wanted), this.remainingBytes);
       this.remainingBytes -= bytes;

@@ -121,7 +121,13 @@ export function runTransfer(
       if (complete) return finish(complete, false);
       if (pool.exhaustedAtMs !== null) return finish(spanCutAt(pool.exhaustedAtMs), true);
       if (schedule.isPastRamp(nowMs)) probes.poll(scope, nowMs, trace.totalBytes);
-      const needed = streamsNeeded({ trace, nowMs, roundTripMs, spareRoom: probes.showSpareRoom });
+      const needed = streamsNeeded({
+        trace,
+        nowMs,
+        roundTripMs,
+        fileBytes: pool.fileBytes(),
+        spareRoom: probes.showSpareRoom,
+      });
       const streams = Math.min(needed, plan.maxStreams);
       if (streams > pool.started) {
         if (roundTripMs > FAR_ROUND_TRIP_MS) return { streams, spentBytes: trace.totalBytes };
