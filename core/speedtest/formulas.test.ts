@@ -63,6 +63,14 @@ describe('speed', () => {
     });
   });
 
+  it('is not final while a stream that has brought nothing yet is waited for', () => {
+    const trace = new Trace();
+    trace.add(0, 6000, 16_384);
+    expect(trace.settledMs(6000, 8000, 1)).toBe(6000);
+    expect(trace.settledMs(6000, 8000, 2)).toBe(0);
+    expect(trace.settledMs(8000, 8000, 2)).toBe(6000);
+  });
+
   it('never depends on the bytes of the first second', () => {
     const bytes = fc.integer({ min: 1, max: 1e9 });
     const property = fc.property(bytes, bytes, (warmUp, measured) => {

@@ -56,6 +56,20 @@ describe('the automatic plan', () => {
   });
 });
 
+it("covers the rests between the user's small files with more streams", async () => {
+  const link = { downloadMbps: 50, uploadMbps: 4 };
+  const { download, upload } = await measure(link, { requestBytes: 1_000_000 });
+  expect([download.streams, upload.streams]).toEqual([5, 2]);
+});
+
+it("opens each upload stream's connection with an empty file, so that the server keeps it", async () => {
+  const clock = new VirtualClock();
+  const { platform, seen } = new StandIn({ clock });
+  const options = { streams: 4 };
+  await clock.run(runSpeedTest({ platform, homeUrl: 'https://home.test', options }));
+  expect(seen.filter(({ query }) => query.bytes === '0').length).toBeGreaterThanOrEqual(4);
+});
+
 it("obeys the user's duration and streams", async () => {
   const result = await measure(
     { downloadMbps: 0.4, uploadMbps: 0.2 },

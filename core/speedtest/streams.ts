@@ -6,8 +6,11 @@ import type { Scope } from './scope';
 /** Dropped streams are reopened this often in all. More drops mean that the connection is gone. */
 const MAX_REOPENS = 2;
 
-/** Under a data limit each stream's share is split this often, so little of it goes unused. */
-const REQUESTS_PER_SHARE = 3;
+/**
+ * Under a data limit each stream's share is split, to leave some for a quicker stream or a late one.
+ * It is split no further, because a stream rests between requests.
+ */
+const REQUESTS_PER_SHARE = 1.5;
 
 export interface StreamPlan {
   /** The streams that start at once, and how many there may be if the link calls for more. */

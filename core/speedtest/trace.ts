@@ -32,9 +32,10 @@ export class Trace {
   /**
    * The time up to which the count is final on the stream that is furthest behind. A stream that
    * has been silent for longer than `patienceMs`, and for twice as long as ever before, is no
-   * longer waited for.
+   * longer waited for. Of the `started` streams, some may have yet to bring their first bytes.
    */
-  settledMs(nowMs: number, patienceMs: number): number {
+  settledMs(nowMs: number, patienceMs: number, started = 0): number {
+    if (started > this.streams.size && nowMs < patienceMs) return 0;
     const awaited = [...this.streams.values()]
       .filter((trace) => nowMs - trace.last.atMs < Math.max(patienceMs, 2 * trace.longestGapMs))
       .map((trace) => trace.settledMs);

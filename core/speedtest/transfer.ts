@@ -7,6 +7,7 @@ import type { Endpoint } from './request';
 import { isSteady, Schedule, type SchedulePlan } from './schedule';
 import type { Scope } from './scope';
 import { StreamPool, type StreamPlan } from './streams';
+import { TLS_RECORD_BYTES } from './streamTrace';
 import { ThreadWatch } from './threadWatch';
 import type { Span } from './throughput';
 import type { Trace } from './trace';
@@ -14,6 +15,10 @@ import { streamsNeeded } from './widening';
 
 /** How often a transfer is looked at, and so about how long it overruns its end. */
 const TICK_MS = 20;
+
+/** A stream with a quarter of its fair share is still waited for, up to this long. */
+const PATIENT_RECORDS = 4;
+const MAX_PATIENCE_MS = 15_000;
 
 /** A transfer cut short by the data limit needs this much after the warm-up to give a figure. */
 const MIN_WINDOW_MS = 500;
@@ -72,7 +77,6 @@ export function runTransfer(
   const pool = new StreamPool(channel, plan, () => schedule.noteReopening(channel.nowMs ?? 0));
   const probes = new LoadedProbes(endpoint, plan.quickestIdleMs);
   const thread = new ThreadWatch(platform);
-  const patienceMs = 1000 + 4 * roundTripMs;
   let lastChange = { atMs: platform.clock.nowMs(), bytes: 0 };
 
   const heldBack = (): boolean =>
@@ -85,6 +89,12 @@ export function runTransfer(
     // The server has just answered on the timeline, so an upload it never saw is stuck on the way.
     const neverArrived = plan.direction === 'upload' && channel.peakStreams === 0;
     throw new SpeedTestError(neverArrived || heldBack() ? 'buffered' : 'stalled');
+  }
+
+  /** How long a silent stream is waited for. On a slow link, many take long over a record each. */
+  function patienceMs(nowMs: number): number {
+    const recordsMs = (pool.started * TLS_RECORD_BYTES * nowMs) / Math.max(1, trace.totalBytes);
+    return Math.max(1000 + 4 * roundTripMs, Math.min(PATIENT_RECORDS * recordsMs, MAX_PATIENCE_MS));
   }
 
   function spanCutAt(endMs: number): Span {
@@ -116,7 +126,7 @@ export function runTransfer(
       checkFlow();
       const { nowMs } = channel;
       if (nowMs === null) continue;
-      const settledMs = trace.settledMs(nowMs, patienceMs);
+      const settledMs = trace.settledMs(nowMs, patienceMs(nowMs), pool.started);
       const complete = schedule.advance(Math.min(settledMs, pool.exhaustedAtMs ?? Infinity));
       if (complete) return finish(complete, false);
       if (pool.exhaustedAtMs !== null) return finish(spanCutAt(pool.exhaustedAtMs), true);

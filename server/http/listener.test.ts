@@ -41,7 +41,7 @@ it('ends a connection left idle after a request', async () => {
 });
 
 it.each([
-  ['download', 'GET /speedtest/download?bytes=4 HTTP/1.1\r\nHost: localhost\r\n\r\n'],
+  ['download', 'GET /speedtest/download?bytes=0 HTTP/1.1\r\nHost: localhost\r\n\r\n'],
   ['upload', 'POST /speedtest/upload HTTP/1.1\r\nHost: localhost\r\nContent-Length: 2\r\n\r\nab'],
 ])("keeps a finished %s's connection for its stream's next request", async (_name, transfer) => {
   const { url } = await startTestServer({ timeouts: { ...TIMEOUTS, idleMs: 300 } });
