@@ -53,7 +53,7 @@ async function runTest(request?: TestRequest) {
     [result] = await Promise.all([measureResult(request), jest.advanceTimersByTimeAsync(25_000)]);
   });
   const { serverId, download, upload } = result;
-  const downloads = mockServer.seen.filter(({ path }) => path.endsWith('/download'));
+  const downloads = mockServer.seen.filter(({ query }) => Number(query.bytes) > 0);
   const uploads = mockServer.seen.filter(({ path }) => path.endsWith('/upload'));
   return {
     serverId,
