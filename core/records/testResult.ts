@@ -21,7 +21,7 @@ const transferDetailSchema = z.object({
   curve: curveSchema,
   /** The timed transfer, warm-up second included. */
   durationMs: amountSchema,
-  /** From the first byte to the timed transfer's start. Results of method 1 do not say. */
+  /** From the first byte to the timed transfer's start. Older results do not say. */
   leadInMs: amountSchema.optional(),
   /** The most streams that really ran at once. */
   streams: z.int().min(1),

@@ -10,7 +10,7 @@ export const PROBE_COUNT = 10;
 export const PROBE_LANES = 3;
 
 /** The most connections that a browser keeps open to one host, as after loading the app from it. */
-export const KEPT_CONNECTIONS = 6;
+export const BROWSER_CONNECTIONS = 6;
 
 /** A probe with no reply in this time counts as lost. */
 export const PROBE_TIMEOUT_MS = 2000;

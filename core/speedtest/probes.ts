@@ -1,7 +1,7 @@
 import { failedWith, SpeedTestError } from './failure';
 import {
+  BROWSER_CONNECTIONS,
   CONNECT_TIMEOUT_MS,
-  KEPT_CONNECTIONS,
   PROBE_COUNT,
   PROBE_LANES,
   PROBE_TIMEOUT_MS,
@@ -82,7 +82,7 @@ export function openConnections(
 
 /** Closes idle connections in the one way that `fetch` has: by abandoning a reply on each. */
 export async function closeConnections(endpoint: Endpoint, parent: Scope): Promise<void> {
-  const count = Math.min(endpoint.platform.connectionLimit, KEPT_CONNECTIONS);
+  const count = Math.min(endpoint.platform.connectionLimit, BROWSER_CONNECTIONS);
   await parent.run((scope) => {
     scope.failAfter(CONNECT_TIMEOUT_MS, 'stalled');
     const query = { bytes: ABANDONED_BYTES };

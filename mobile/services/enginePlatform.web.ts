@@ -1,8 +1,8 @@
 import { systemClock } from '@gaugelark/core/clock';
 import { randomBlock } from '@gaugelark/core/speedtest/payload';
+import { BROWSER_CONNECTIONS } from '@gaugelark/core/speedtest/plan';
 import type { ChunkReader, EnginePlatform } from '@gaugelark/core/speedtest/platform';
 
-const BROWSER_CONNECTIONS = 6;
 const READ_BYTES = 512 * 1024;
 
 // A full buffer records nothing more, and a single test can fill it.
